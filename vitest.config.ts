@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
+  test: {
+    include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts', 'frontend/test/engine/**/*.test.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 300_000,
+  },
+});
