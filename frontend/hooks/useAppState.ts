@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import type { AppState } from '@/store/appStore';
+
+export const useAppState = useSelector.withTypes<AppState>();

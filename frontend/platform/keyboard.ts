@@ -1,0 +1,6 @@
+export {
+  KeyboardAvoidingView as KeyboardSafeView,
+  KeyboardAwareScrollView as KeyboardSafeScroll,
+  KeyboardProvider,
+  KeyboardStickyView as KeyboardSticky,
+} from 'react-native-keyboard-controller';

@@ -1,0 +1,4 @@
+import type { PhotoShelf } from '@/platform/photoShelf.types';
+import type { Workspace } from '@/sync/workspace';
+
+export type SignedInWorkspace = Workspace<PhotoShelf>;
