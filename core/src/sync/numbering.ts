@@ -1,3 +1,5 @@
+import { Refusal } from '../api/errors';
+import type { RenumberRequest } from '../api/sync';
 import type { Inventory } from '../records/inventory';
 import type { Lot } from '../records/lot';
 import { firstFreeNumber, joinRuns, type NumberRuns } from '../records/numberRuns';
@@ -21,17 +23,30 @@ export function numbersOf(lots: Pick<Lot, 'lotNumber'>[]): NumberRuns {
   return joinRuns(lots.map(({ lotNumber }) => [lotNumber, lotNumber]));
 }
 
-/** The inventory and its live lots after Renumber. Deleted lots get a number when they come back. */
-export function renumber(inventory: Inventory, liveLots: Lot[]): { inventory: Inventory; lots: Lot[] } {
+/**
+ * The records that Renumber changes. Deleted lots get a number if they come back. A repeat changes
+ * nothing, and a preview that no longer matches is refused.
+ */
+export function renumberAsPreviewed(
+  inventory: Inventory,
+  liveLots: Lot[],
+  preview: RenumberRequest,
+): (Inventory | Lot)[] {
+  const plan = planRenumbering(liveLots);
+  if (inventory.numbering > preview.numbering && plan.every(({ from, to }) => from === to)) return [];
+  const sameNumbers = numbersOf(liveLots).join() === preview.liveNumbers.join();
+  if (inventory.numbering !== preview.numbering || !sameNumbers) {
+    throw new Refusal('numbers_changed', 'The lots have changed since the preview.');
+  }
   const numbering = inventory.numbering + 1;
-  const newNumbers = new Map(planRenumbering(liveLots).map(({ id, to }) => [id, to]));
+  const newNumbers = new Map(plan.map(({ id, to }) => [id, to]));
   const lots = liveLots.map((lot) => {
     const lotNumber = newNumbers.get(lot.id) ?? lot.lotNumber;
     const formerNumber = lotNumber === lot.lotNumber ? lot.formerNumber : lot.lotNumber;
     const relabelFrom = lot.relabelFrom === lotNumber ? null : lot.relabelFrom;
     return { ...lot, lotNumber, formerNumber, relabelFrom, numbering };
   });
-  return { inventory: { ...inventory, numbering, usedNumbers: numbersOf(lots) }, lots };
+  return [{ ...inventory, numbering, usedNumbers: numbersOf(lots) }, ...lots];
 }
 
 /**
