@@ -87,7 +87,7 @@ export async function download(file: ModelFile, url: string, target: string, onP
   } catch (error) {
     await fs.rm(partial, { force: true }).catch(() => {});
     throw new Error(
-      `The model could not be downloaded (${causeOf(error)}). Without internet, copy ${url} into ${folder}.`,
+      `The model could not be downloaded (${causeOf(error)}).\nWithout internet, copy ${url} into ${folder}.`,
     );
   }
 }
