@@ -19,6 +19,8 @@ export type Attributes = Record<string, Attribute>;
 
 export const INPUT = 'input' as Value;
 export const OUTPUT = 'output' as Value;
+/** In the place of an optional input. */
+export const OMITTED = '' as Value;
 
 const FUSED_DOMAIN = 'com.microsoft';
 
@@ -63,6 +65,14 @@ export class Graph {
 
   integers(values: number[]): Value {
     return this.constant([values.length], { dataType: DataType.INT64, int64Data: values.map(BigInt) });
+  }
+
+  floats(values: Float32Array<ArrayBuffer>, shape: number[]): Value {
+    return this.constant(shape, { dataType: DataType.FLOAT, rawData: new Uint8Array(values.buffer) });
+  }
+
+  bytes(values: Int8Array<ArrayBuffer>, shape: number[]): Value {
+    return this.constant(shape, { dataType: DataType.INT8, rawData: new Uint8Array(values.buffer) });
   }
 
   weight(tensor: string | StoredTensor): Value {

@@ -3,12 +3,18 @@ import { MODEL_SIDE, type ImageEncoder } from '../contract';
 import { IMAGE_HALF, PATCH_SIDE, WIDTH } from './checkpoint';
 import { obtain, type ModelSource } from './folder';
 import { Graph, INPUT, type Value } from './graph';
+import { Int8Transformer } from './int8Transformer';
 import { openSession } from './session';
 import { Transformer } from './transformer';
 import { readWeights, rowBlock } from './weights';
 
 export interface EncoderOptions extends ModelSource {
   threads?: number;
+}
+
+interface ImageEncoderOptions extends EncoderOptions {
+  /** fp32 is the model as published, against which int8 is measured. */
+  precision?: 'int8' | 'fp32';
 }
 
 const TOWER = 'vision_model';
@@ -59,10 +65,10 @@ function toPlanes(rgb: Uint8Array): Float32Array {
 }
 
 /** Downloads the image half of the model first, if the folder lacks it. */
-export async function openImageEncoder(options: EncoderOptions = {}): Promise<ImageEncoder> {
-  const weights = await readWeights(await obtain(IMAGE_HALF, options));
+export async function openImageEncoder(options: ImageEncoderOptions = {}): Promise<ImageEncoder> {
+  const weights = readWeights(await obtain(IMAGE_HALF, options));
   const graph = new Graph(weights, { type: DataType.FLOAT, shape: [1, 3, MODEL_SIDE, MODEL_SIDE] });
-  const layers = new Transformer(graph);
+  const layers = options.precision === 'fp32' ? new Transformer(graph) : new Int8Transformer(graph);
   const tokens = layers.normalize(layers.encode(patchTokens(graph), TOWER), `${TOWER}.post_layernorm`);
   const run = await openSession(graph, pool(graph, tokens), options.threads);
   return async (rgb) => run(toPlanes(rgb));

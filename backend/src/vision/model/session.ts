@@ -33,8 +33,9 @@ export async function openSession(graph: Graph, result: Value, threads?: number)
       },
     },
   });
+  const { shape } = graph.input;
   return async (input) => {
-    const tensor = new Tensor(input instanceof Float32Array ? 'float32' : 'int64', input, graph.input.shape);
+    const tensor = new Tensor(input instanceof Float32Array ? 'float32' : 'int64', input, shape);
     const outputs = await session.run({ [INPUT]: tensor });
     return outputs[OUTPUT]?.data as Float32Array;
   };

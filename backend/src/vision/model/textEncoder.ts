@@ -18,7 +18,7 @@ export async function openTextEncoder(options: EncoderOptions = {}): Promise<Tex
     JSON.parse(await fs.readFile((await obtain(file, options)).path, 'utf8')) as object;
   const tokenizer = new Tokenizer(await readJson(TOKENIZER), await readJson(TOKENIZER_SETTINGS));
 
-  const weights = await readWeights(await obtain(WHOLE_CHECKPOINT, options));
+  const weights = readWeights(await obtain(WHOLE_CHECKPOINT, options));
   const graph = new Graph(weights, { type: DataType.INT64, shape: [1, PHRASE_TOKENS] });
   const layers = new Transformer(graph);
   const words = graph.apply('Gather', [graph.weight(`${TOWER}.embeddings.token_embedding.weight`), INPUT]);

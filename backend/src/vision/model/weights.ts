@@ -1,6 +1,4 @@
-import fs from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
-import { createReadStream } from 'node:fs';
+import fs from 'node:fs';
 import { bytesIn } from './checkpoint';
 import type { HeldFile } from './folder';
 
@@ -14,19 +12,29 @@ export interface StoredTensor {
 export interface Weights {
   file: string;
   find(key: string): StoredTensor;
+  read(tensor: StoredTensor): Float32Array;
 }
 
 type SafetensorsIndex = Record<string, { shape: number[]; data_offsets: [number, number] } | undefined>;
 
 const LENGTH_BYTES = 8;
 
-export async function readWeights({ path, ranges }: HeldFile): Promise<Weights> {
+function readBytes(file: string, offset: number, bytes: number): Buffer {
+  const content = Buffer.allocUnsafeSlow(bytes);
+  const descriptor = fs.openSync(file, 'r');
+  try {
+    fs.readSync(descriptor, content, 0, bytes, offset);
+  } finally {
+    fs.closeSync(descriptor);
+  }
+  return content;
+}
+
+export function readWeights({ path, ranges }: HeldFile): Weights {
   // ONNX Runtime refuses weights behind a symbolic link.
-  const file = await fs.realpath(path);
-  const read = (start: number, bytes: number) =>
-    buffer(createReadStream(file, { start, end: start + bytes - 1 }));
-  const indexBytes = Number((await read(0, LENGTH_BYTES)).readBigUInt64LE());
-  const index = JSON.parse((await read(LENGTH_BYTES, indexBytes)).toString()) as SafetensorsIndex;
+  const file = fs.realpathSync(path);
+  const indexBytes = Number(readBytes(file, 0, LENGTH_BYTES).readBigUInt64LE());
+  const index = JSON.parse(readBytes(file, LENGTH_BYTES, indexBytes).toString()) as SafetensorsIndex;
 
   const heldBefore = (position: number) =>
     ranges
@@ -40,6 +48,7 @@ export async function readWeights({ path, ranges }: HeldFile): Promise<Weights> 
 
   return {
     file,
+    read: ({ offset, bytes }) => new Float32Array(readBytes(file, offset, bytes).buffer),
     find(key) {
       const entry = index[key];
       if (!entry) throw new Error(`The checkpoint has no tensor named ${key}.`);
