@@ -81,4 +81,9 @@ export async function releaseStuck(tx: Tx): Promise<void> {
   await tx.run(
     "UPDATE photo_files SET upload_state = 'queued', failure = NULL WHERE upload_state = 'failed'",
   );
+  // An upload that no pull has confirmed may have been lost in a restore. The next pull tells.
+  await tx.run(
+    `UPDATE photo_files SET upload_state = 'queued' WHERE upload_state = 'done'
+     AND (SELECT server ->> 'storagePath' IS NULL AND NOT server ->> 'erased' FROM records WHERE id = photo_id)`,
+  );
 }
