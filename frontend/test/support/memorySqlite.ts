@@ -12,7 +12,12 @@ export function connectionTo(database: Database) {
       statement.free();
     }
   };
-  return { execAsync: async (sql) => void database.exec(sql), runAsync: getAllAsync, getAllAsync };
+  return {
+    execAsync: async (sql) => void database.exec(sql),
+    runAsync: getAllAsync,
+    getAllAsync,
+    closeAsync: async () => database.close(),
+  };
 }
 
 export const memoryConnection = (sqlite: SqlJsStatic) => connectionTo(new sqlite.Database());
