@@ -6,7 +6,7 @@ export const roleSchema = z.enum(['admin', 'member']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const nameSchema = z.string().trim().min(1).max(120);
+export const nameSchema = z.string().trim().min(1).max(120);
 const codeSchema = z.string().min(1).max(200);
 
 /** The issue messages are error codes, so that the app and the server name the same cause. */

@@ -1,0 +1,29 @@
+import { createAccountService } from './accounts.service';
+import type { Foundation } from './foundation';
+import { createHealthService } from './health.service';
+import { createInvitationService } from './invitations.service';
+import { createLimitService } from './limits.service';
+import { createMemberService } from './members.service';
+import { createOperatorService } from './operator.service';
+import { createSessionService } from './sessions.service';
+
+export async function createServices(foundation: Foundation) {
+  const sessions = await createSessionService(foundation);
+  return {
+    sessions,
+    health: createHealthService(foundation),
+    limits: createLimitService(foundation),
+    accounts: createAccountService(foundation, sessions),
+    invitations: createInvitationService(foundation, sessions),
+    members: createMemberService(foundation),
+    operator: createOperatorService(foundation),
+  };
+}
+export type Services = Awaited<ReturnType<typeof createServices>>;
+
+/** Has this process take its share of the background jobs. */
+export async function startWorking(services: Services): Promise<void> {
+  for (const service of Object.values<object>(services)) {
+    if ('startWorking' in service && typeof service.startWorking === 'function') await service.startWorking();
+  }
+}
