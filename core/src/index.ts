@@ -25,6 +25,8 @@ export * from './text/dates';
 export * from './text/fold';
 export * from './text/measures';
 export * from './text/money';
+export * from './typing/day';
 export * from './typing/amount';
 export * from './typing/measures';
 export type { Typed, TypingCause } from './typing/typed';
+export * from './typing/lotTyping';
