@@ -15,7 +15,10 @@ function closeOnSignal(close: () => Promise<void>): void {
 
 async function serve({ phone }: { phone?: true }): Promise<void> {
   const settings = readSettings();
-  const server = await startServer(settings, { allowPlainHttp: phone, draftEngine: startDraftEngine() });
+  const server = await startServer(settings, {
+    allowPlainHttp: phone,
+    draftEngine: startDraftEngine({ log: console.error }),
+  });
   closeOnSignal(server.close);
   const address = settings.PUBLIC_URL ?? server.url;
   const code = await server.backend.services.invitations.inviteFirstAdmin();

@@ -1,17 +1,26 @@
 import { createAccountService } from './accounts.service';
+import { createDraftService } from './drafts.service';
 import type { Foundation } from './foundation';
 import { createHealthService } from './health.service';
 import { createInvitationService } from './invitations.service';
 import { createLimitService } from './limits.service';
 import { createMemberService } from './members.service';
 import { createOperatorService } from './operator.service';
+import { createPhotoService } from './photos.service';
+import { createRecordService } from './records.service';
 import { createSessionService } from './sessions.service';
+import { createSyncService } from './sync.service';
 
 export async function createServices(foundation: Foundation) {
   const sessions = await createSessionService(foundation);
+  const records = createRecordService(foundation);
   return {
     sessions,
+    records,
+    sync: createSyncService(foundation, records),
+    photos: createPhotoService(foundation, records),
     health: createHealthService(foundation),
+    drafts: createDraftService(foundation),
     limits: createLimitService(foundation),
     accounts: createAccountService(foundation, sessions),
     invitations: createInvitationService(foundation, sessions),
