@@ -1,0 +1,4 @@
+import { ensureInstalled } from './lib/install.js';
+
+ensureInstalled();
+await import('../bin/art-inventory.js');
