@@ -1,0 +1,126 @@
+import { PAGE, type Catalogue, type Ink } from '@art-inventory/core/catalogue';
+import PDFDocument from 'pdfkit';
+import { Shaper } from './shaper';
+import { COLOURS, Typesetter, type Line, type TextStyle } from './typesetter';
+
+export const LEFT = PAGE.side;
+export const RIGHT = PAGE.width - PAGE.side;
+export const WIDTH = RIGHT - LEFT;
+const BOTTOM = PAGE.height - PAGE.bottom;
+
+const MARGIN_NOTE: TextStyle = { face: 'sans', size: 7.5, leading: 10, ink: 'muted' };
+const FOOTER_TOP = BOTTOM + 20;
+const PAGE_NUMBER_WIDTH = 100;
+
+/** The parts of a PDFKit page that its typings leave out. */
+interface PageParts {
+  content: PDFKit.PDFKitReference;
+  dictionary: { data: { Contents: unknown } };
+  resources: { data: { Font?: unknown } };
+}
+
+const point = (value: number) => Math.round(value * 100) / 100;
+
+function placed({ style: { size, leading }, operators }: Line, x: number, top: number): string {
+  const baseline = top + leading / 2 + size * 0.35;
+  return `BT ${size} 0 0 ${-size} ${point(x)} ${point(baseline)} Tm ${operators} ET\n`;
+}
+
+/** A4 pages filled from the top down, each sent on its way once it is full. */
+export class Pages {
+  readonly document: PDFKit.PDFDocument;
+  readonly type: Typesetter;
+  /** Where the next block goes. */
+  y: number = PAGE.top;
+  /** Draws what heads each later page. */
+  onTurn?: () => void;
+  private drawn = '';
+  private readonly fonts: PDFKit.PDFKitReference;
+  /** Filled in last, when the number of pages is known. */
+  private readonly pageNumbers: PDFKit.PDFKitReference[] = [];
+  private readonly runningTitle: Line[];
+  private readonly footer: Line[];
+
+  constructor(private readonly catalogue: Catalogue) {
+    const { title, organisation, locale, footer } = catalogue;
+    this.document = new PDFDocument({
+      size: 'A4',
+      autoFirstPage: false,
+      font: '',
+      lang: locale,
+      displayTitle: true,
+      info: { Title: title, Author: organisation, Creator: 'Art Inventory Appraisal' },
+    });
+    const shaper = new Shaper(this.document);
+    this.type = new Typesetter(shaper);
+    this.fonts = this.document.ref(shaper.resources);
+    this.runningTitle = this.type.fit(title, MARGIN_NOTE, WIDTH);
+    this.footer = this.type.fit(footer, MARGIN_NOTE, WIDTH - PAGE_NUMBER_WIDTH);
+    this.open();
+  }
+
+  /** Turns the page unless a block of this height fits. */
+  keep(height: number): void {
+    if (this.y + height <= BOTTOM) return;
+    this.close();
+    this.open();
+    this.place(this.runningTitle, LEFT, PAGE.top - 26);
+    this.onTurn?.();
+  }
+
+  /** Draws lines from `top` down, starting at `x` or ending there. */
+  place(lines: Line[], x: number, top: number, align: 'left' | 'right' = 'left'): void {
+    for (const line of lines) {
+      this.drawn += placed(line, align === 'left' ? x : x - line.width, top);
+      top += line.style.leading;
+    }
+  }
+
+  /** Draws lines at the current place, over as many pages as they need. */
+  flow(lines: Line[], x: number): void {
+    for (const line of lines) {
+      this.keep(line.style.leading);
+      this.place([line], x, this.y);
+      this.y += line.style.leading;
+    }
+  }
+
+  fill(ink: Ink, x: number, top: number, width: number, height: number): void {
+    this.drawn += `${COLOURS[ink]} rg ${point(x)} ${point(top)} ${point(width)} ${point(height)} re f\n`;
+  }
+
+  /** A line across the page, at the current place. */
+  rule(ink: Ink, thickness: number): void {
+    this.fill(ink, LEFT, this.y - thickness / 2, WIDTH, thickness);
+  }
+
+  get count(): number {
+    return this.pageNumbers.length;
+  }
+
+  end(): void {
+    this.close();
+    for (const [index, stream] of this.pageNumbers.entries()) {
+      const text = this.catalogue.words.page(String(index + 1), String(this.count));
+      const lines = this.type.wrap(text, MARGIN_NOTE, WIDTH);
+      stream.end(Buffer.from(lines.map((line) => placed(line, RIGHT - line.width, FOOTER_TOP)).join('')));
+    }
+    this.fonts.end(undefined);
+    this.document.end();
+  }
+
+  private open(): void {
+    const page = this.document.addPage().page as unknown as PageParts;
+    const pageNumber = this.document.ref({});
+    page.dictionary.data.Contents = [page.content, pageNumber];
+    page.resources.data.Font = this.fonts;
+    this.pageNumbers.push(pageNumber);
+    this.y = PAGE.top;
+  }
+
+  private close(): void {
+    this.place(this.footer, LEFT, FOOTER_TOP);
+    this.document.page.write(Buffer.from(this.drawn, 'latin1'));
+    this.drawn = '';
+  }
+}
