@@ -1,0 +1,32 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { LotEditor } from '@/components/lots/LotEditor';
+import { readRecord } from '@/database/records';
+import { useIsDesk } from '@/hooks/useIsDesk';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { goBack } from '@/utils/goBack';
+
+const toInventory = (params: { id: string; lot?: string; review?: string }) => router.dismissTo({ pathname: '/inventories/[id]', params });
+
+export default function LotScreen() {
+  const { id, review, from } = useLocalSearchParams<{ id: string; review?: string; from?: string }>();
+  const inventoryId = useLiveQuery(async (tx) => (await readRecord(tx, 'lot', id))?.inventoryId, [id]);
+  const overCamera = from === 'camera';
+  const besideList = useIsDesk() && !overCamera;
+
+  useEffect(() => {
+    if (besideList && inventoryId) toInventory({ id: inventoryId, lot: id, review });
+  }, [besideList, inventoryId, id, review]);
+
+  const finish = () => (inventoryId && !overCamera ? toInventory({ id: inventoryId }) : goBack());
+
+  return (
+    <LotEditor
+      lotId={id}
+      review={review === '1'}
+      onNavigate={(lotId) => router.setParams({ id: lotId })}
+      onClose={() => (router.canGoBack() ? router.back() : finish())}
+      onFinish={finish}
+    />
+  );
+}

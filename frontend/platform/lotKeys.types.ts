@@ -1,0 +1,1 @@
+export type LotKeys = Record<'previous' | 'next' | 'save', () => void>;
