@@ -16,6 +16,7 @@ export * from './records/numberRuns';
 export * from './records/photo';
 export * from './records/record';
 export * from './records/totals';
+export * from './splitting/proposal';
 export * from './sync/change';
 export type { RecordSource } from './sync/ledger';
 export * from './sync/merge';

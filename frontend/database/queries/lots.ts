@@ -10,7 +10,7 @@ import {
 } from '@art-inventory/core';
 import type { UploadState } from '../actions/photoFiles';
 import { BODY, readRecord } from '../records';
-import type { SqlValue, Tx } from '../tx';
+import { EACH, type SqlValue, type Tx } from '../tx';
 
 export interface LotFilter {
   /** Every word must be in the title or description. A number also finds that lot. */
@@ -110,4 +110,40 @@ export async function readLot(tx: Tx, id: string): Promise<LotDetail | undefined
     status: lotStatus(lot, photos.length),
     photos: photos.map((photo, position) => ({ ...photo, position, isCover: photo === cover })),
   };
+}
+
+/** The categories in use, for the filter to offer. */
+export async function categoriesIn(tx: Tx, inventoryId: string): Promise<Category[]> {
+  const rows = await tx.all<{ category: Category }>(
+    'SELECT DISTINCT category FROM lot_index WHERE inventory_id = ? AND category IS NOT NULL',
+    inventoryId,
+  );
+  return rows.map(({ category }) => category);
+}
+
+/** How many matching lots come before this one; undefined if it does not match. */
+export async function positionOfLot(
+  tx: Tx,
+  inventoryId: string,
+  filter: LotFilter,
+  lotId: string,
+): Promise<number | undefined> {
+  const [where, ...params] = whereLots(inventoryId, filter);
+  const [row] = await tx.all<{ position: number }>(
+    `SELECT (SELECT count(*) FROM lot_index WHERE ${where} AND lot_number < lot.lot_number) AS position
+     FROM lot_index AS lot WHERE ${where} AND id = ?`,
+    ...params,
+    ...params,
+    lotId,
+  );
+  return row?.position;
+}
+
+/** Those of the lots that are live and in this inventory. */
+export function stillIn(tx: Tx, inventoryId: string, ids: string[]) {
+  return tx.all<{ id: string; photoCount: number }>(
+    `SELECT id, photo_count AS photoCount FROM lot_index WHERE id IN ${EACH} AND +inventory_id = ?`,
+    JSON.stringify(ids),
+    inventoryId,
+  );
 }

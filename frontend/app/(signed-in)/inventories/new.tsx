@@ -1,0 +1,5 @@
+import { InventoryFormPage } from '@/components/inventories/form/InventoryFormPage';
+
+export default function NewInventoryRoute() {
+  return <InventoryFormPage />;
+}

@@ -1,0 +1,79 @@
+import { router, useFocusEffect } from 'expo-router';
+import Frame from 'lucide-react-native/icons/frame';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LotEditor } from '@/components/lots/LotEditor';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { readInventory } from '@/database/queries/inventories';
+import { writeSetting } from '@/database/settings';
+import { useIsDesk } from '@/hooks/useIsDesk';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useWrite } from '@/hooks/useWrite';
+import { MissingInventory } from '../MissingInventory';
+import type { OpenLot } from './LotBrowser';
+import { LotsPage } from './LotsPage';
+import { narrows, useLotFilter } from './useLotFilter';
+import { useLotListing } from './useLotListing';
+
+interface InventoryDetailProps {
+  inventoryId: string;
+  /** On a desk, the lot whose editor is beside the list. */
+  lotId?: string;
+  review: boolean;
+}
+
+export function InventoryDetail({ inventoryId, lotId, review }: InventoryDetailProps) {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const write = useWrite();
+  const inventory = useLiveQuery((tx) => readInventory(tx, inventoryId), [inventoryId]);
+  const state = useLotFilter();
+  const listing = useLotListing(inventoryId, state.filter);
+
+  const exists = Boolean(inventory);
+  useFocusEffect(
+    useCallback(() => {
+      if (exists) void write((tx) => writeSetting(tx, 'lastInventoryId', inventoryId), { quiet: true });
+    }, [exists, inventoryId, write]),
+  );
+
+  const openLot = useCallback<OpenLot>(
+    (id, options) => {
+      if (isDesk) router.setParams({ lot: id, review: options?.review ? '1' : undefined });
+      else router.navigate(`/lots/${id}${options?.review ? '?review=1' : ''}`);
+    },
+    [isDesk],
+  );
+
+  if (inventory === null) return <MissingInventory />;
+  if (!inventory || !listing.held) return <View className="flex-1 bg-page" />;
+
+  const isEmpty = listing.length === 0 && !narrows(listing.held.filter);
+  const openLotId = isDesk ? lotId : undefined;
+  const split = isDesk && (!isEmpty || openLotId !== undefined);
+  return (
+    <View className="flex-1 bg-page">
+      <View className={`w-full flex-1 flex-row self-center ${split ? 'max-w-desk' : 'max-w-full'}`}>
+        <View className={split ? 'w-[420px] border-r border-outline' : 'flex-1'}>
+          <LotsPage {...{ inventory, state, listing, isEmpty, openLotId }} onOpen={openLot} />
+        </View>
+        {split && (
+          <View className="flex-1">
+            {openLotId ? (
+              <LotEditor
+                pane
+                lotId={openLotId}
+                review={review}
+                onNavigate={(id) => openLot(id, { review })}
+                onClose={() => router.setParams({ lot: undefined, review: undefined })}
+              />
+            ) : (
+              <EmptyState icon={Frame} title={t('lotList.pickLot')} message={t('lotList.pickLotHint')} />
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hash from 'lucide-react-native/icons/hash';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { readSetting, writeSetting } from '@/database/settings';
+import { useAppState } from '@/hooks/useAppState';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useWrite } from '@/hooks/useWrite';
+import { showToast } from '@/store/notices';
+import { NumberingDialog } from './NumberingDialog';
+import { RenumberDialog } from './RenumberDialog';
+
+/** Fewer lots than this are a flick away. */
+const LONG_LIST = 12;
+
+interface InventoryMenuProps {
+  inventoryId: string;
+  shown: number;
+  onSelect: () => void;
+  onLastLot: () => void;
+}
+
+export function InventoryMenu({ inventoryId, shown, onSelect, onLastLot }: InventoryMenuProps) {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const [dialog, setDialog] = useState<'numbering' | 'renumber'>();
+  const connected = useAppState(({ sync }) => sync.online && sync.reachable);
+  const kept = useLiveQuery(
+    async (tx) => (await readSetting(tx, 'keptInventories'))?.includes(inventoryId),
+    [inventoryId],
+  );
+
+  async function keepPhotos(keep: boolean) {
+    const { ok } = await write(async (tx) => {
+      const others = (await readSetting(tx, 'keptInventories'))?.filter((id) => id !== inventoryId) ?? [];
+      await writeSetting(tx, 'keptInventories', keep ? [...others, inventoryId] : others);
+    });
+    if (ok && keep) showToast({ message: t('lotList.keepingPhotos') });
+  }
+
+  const close = () => setDialog(undefined);
+  return (
+    <>
+      <ActionMenu
+        label={t('lotList.more')}
+        actions={[
+          shown > 0 && {
+            icon: ListChecks,
+            label: t('lotList.selection.start'),
+            hint: t('lotList.selection.startHint'),
+            onPress: onSelect,
+          },
+          shown > LONG_LIST && { icon: ArrowDownToLine, label: t('lotList.lastLot'), onPress: onLastLot },
+          kept
+            ? { icon: CloudOff, label: t('lotList.stopKeeping'), onPress: () => keepPhotos(false) }
+            : {
+                icon: CloudDownload,
+                label: t('lotList.keepPhotos'),
+                hint: t('lotList.keepPhotosHint'),
+                onPress: () => keepPhotos(true),
+              },
+          { icon: Hash, label: t('lotList.numbering.title'), onPress: () => setDialog('numbering') },
+          {
+            icon: ListOrdered,
+            label: t('lotList.renumber.title'),
+            hint: t(connected ? 'lotList.renumber.hint' : 'lotList.renumber.offline'),
+            disabled: !connected,
+            onPress: () => setDialog('renumber'),
+          },
+        ]}
+      />
+      {dialog === 'numbering' && <NumberingDialog inventoryId={inventoryId} onClose={close} />}
+      {dialog === 'renumber' && <RenumberDialog inventoryId={inventoryId} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import Check from 'lucide-react-native/icons/check';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Tag from 'lucide-react-native/icons/tag';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { requestDrafts } from '@/database/actions/drafts';
+import { setOnLots } from '@/database/actions/selection';
+import { liveLotIds, pageOfLots } from '@/database/queries/lots';
+import type { Attention } from '@/database/queries/totals';
+import { useLocale } from '@/hooks/usePreferences';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { useWrite } from '@/hooks/useWrite';
+import { useUndoable } from '../useUndoable';
+import { chosenOptions } from './filterOptions';
+import { narrows, type LotFilterState } from './useLotFilter';
+
+interface ListChipsProps {
+  inventoryId: string;
+  state: LotFilterState;
+  attention?: Attention;
+  onReview: (lotId: string) => void;
+}
+
+/** The filters in force, and the work that waits. Under a filter, only the work that it singles out. */
+export function ListChips({
+  inventoryId,
+  state: { filter, choices, choose },
+  attention,
+  onReview,
+}: ListChipsProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { store } = useWorkspace();
+  const write = useWrite();
+  const undoable = useUndoable();
+  const waiting = (kind: Exclude<keyof Attention, 'all'>) =>
+    narrows(filter) && !filter[kind] ? 0 : (attention?.[kind] ?? 0);
+
+  async function review() {
+    const [first] = await store.read((tx) =>
+      pageOfLots(tx, inventoryId, { toReview: true }, { offset: 0, limit: 1 }),
+    );
+    if (first) onReview(first.lot.id);
+  }
+  const retry = () =>
+    write(async (tx) => requestDrafts(tx, await liveLotIds(tx, inventoryId, { draftFailed: true })));
+  async function relabelAll() {
+    const ids = await store.read((tx) => liveLotIds(tx, inventoryId, filter));
+    const message = t('lotList.selection.changed', { count: ids.length });
+    if (await undoable(message, (tx) => setOnLots(tx, ids, 'relabelFrom', null)))
+      choose({ toRelabel: undefined });
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {chosenOptions(choices, t, locale).map(({ label, toggled }) => (
+        <Chip
+          key={Object.keys(toggled) + label}
+          chosen
+          icon={X}
+          label={label}
+          onPress={() => choose(toggled)}
+        />
+      ))}
+      {waiting('toReview') > 0 && (
+        <Chip
+          icon={Sparkles}
+          label={t('lotList.waiting.review', { count: waiting('toReview') })}
+          onPress={review}
+        />
+      )}
+      {waiting('draftFailed') > 0 && (
+        <Chip
+          icon={RotateCw}
+          label={t('lotList.waiting.retry', { count: waiting('draftFailed') })}
+          onPress={retry}
+        />
+      )}
+      {waiting('toRelabel') > 0 &&
+        (filter.toRelabel ? (
+          <Chip icon={Check} label={t('lotList.allRelabelled')} onPress={relabelAll} />
+        ) : (
+          <Chip
+            icon={Tag}
+            label={t('lotList.waiting.relabel', { count: waiting('toRelabel') })}
+            onPress={() => choose({ toRelabel: true })}
+          />
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { BlankRow, LotRow } from './LotRow';
+import type { LotListing } from './useLotListing';
+import type { Selection } from './useSelection';
+
+const AT_ONCE = { minimumViewTime: 0 };
+const NO_ANCHORING = { disabled: true };
+
+export interface LotListHandle {
+  /** Scrolls to a position unless it is in view. */
+  reveal(position: number): void;
+}
+
+interface LotListProps {
+  listing: LotListing;
+  selection: Selection;
+  openLotId?: string;
+  onOpen: (lotId: string) => void;
+  header: ReactElement;
+  empty: ReactElement;
+  ref: Ref<LotListHandle>;
+}
+
+/** The list's items are bare positions, so it scrolls anywhere while a few dozen lots are in memory. */
+export function LotList({
+  listing: { held, length, follow },
+  selection,
+  openLotId,
+  onOpen,
+  header,
+  empty,
+  ref,
+}: LotListProps) {
+  const list = useRef<FlashListRef<number>>(null);
+  const paddingBottom = useBottomClearance({ floatingButton: true });
+  const positions = useMemo(() => [...Array(length).keys()], [length]);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [held?.filter]);
+  useImperativeHandle(ref, () => ({
+    reveal(index) {
+      if (!list.current || index >= length) return;
+      const { startIndex, endIndex } = list.current.computeVisibleIndices();
+      // The last two rows in view lie under the floating button and bar.
+      if (index < startIndex || index > endIndex - 2)
+        void list.current.scrollToIndex({ index, viewPosition: 0.4 });
+    },
+  }));
+
+  return (
+    <FlashList
+      ref={list}
+      data={positions}
+      keyExtractor={String}
+      renderItem={({ item: position }) => {
+        const summary = held?.rows[position - held.offset];
+        if (!summary) return <BlankRow />;
+        const { id } = summary.lot;
+        return (
+          <LotRow
+            summary={summary}
+            ticked={selection.ids?.has(id)}
+            open={id === openLotId}
+            onOpen={onOpen}
+            onToggle={selection.toggle}
+          />
+        );
+      }}
+      viewabilityConfig={AT_ONCE}
+      onViewableItemsChanged={({ viewableItems: [first] }) => first && follow(first.index ?? 0)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}

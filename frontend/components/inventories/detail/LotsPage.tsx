@@ -1,0 +1,113 @@
+import { formatDay, type Inventory } from '@art-inventory/core';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { UnfinishedCapture } from '@/components/capture/UnfinishedCapture';
+import { useGallery } from '@/components/capture/useGallery';
+import { Button } from '@/components/ui/Button';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { Page } from '@/components/ui/Page';
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useLocale } from '@/hooks/usePreferences';
+import { describeTies, dotted } from '../describe';
+import { InventoryMenu } from './InventoryMenu';
+import { LotBrowser, type OpenLot } from './LotBrowser';
+import type { LotListHandle } from './LotList';
+import { NoLots } from './NoLots';
+import { SelectionBar } from './SelectionBar';
+import { type LotFilterState } from './useLotFilter';
+import type { LotListing } from './useLotListing';
+import { useSelection } from './useSelection';
+
+interface LotsPageProps {
+  inventory: Inventory;
+  state: LotFilterState;
+  listing: LotListing;
+  isEmpty: boolean;
+  openLotId?: string;
+  onOpen: OpenLot;
+}
+
+export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen }: LotsPageProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const paddingBottom = useBottomClearance();
+  const { id } = inventory;
+  const selection = useSelection(id, state.filter);
+  const gallery = useGallery({ kind: 'import', ownerId: id }, { takesDrops: !openLotId });
+  const [exporting, setExporting] = useState(false);
+  const list = useRef<LotListHandle>(null);
+  const openCamera = () => router.navigate(`/inventories/${id}/capture`);
+
+  const ticked = selection.ids;
+  const allTicked = Boolean(ticked?.size) && ticked?.size === listing.length;
+  const actions = ticked ? (
+    <Button
+      look="link"
+      label={t(allTicked ? 'lotList.selection.none' : 'lotList.selection.all')}
+      onPress={allTicked ? selection.tickNone : selection.tickAll}
+      className="-my-1 mr-3"
+    />
+  ) : (
+    <>
+      {!isEmpty && (
+        <IconButton
+          icon={Images}
+          label={t('lotList.gallery')}
+          disabled={gallery.busy}
+          onPress={gallery.pick}
+        />
+      )}
+      <IconButton icon={Share} label={t('lotList.export')} onPress={() => setExporting(true)} />
+      <IconButton
+        icon={Pencil}
+        label={t('common.edit')}
+        onPress={() => router.navigate(`/inventories/${id}/edit`)}
+      />
+      <InventoryMenu
+        inventoryId={id}
+        shown={listing.length}
+        onSelect={selection.tickNone}
+        onLastLot={() => list.current?.reveal(listing.length - 1)}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      back={ticked ? selection.end : true}
+      title={inventory.name}
+      subtitle={
+        ticked
+          ? t('lotList.selection.count', { count: ticked.size })
+          : dotted(describeTies(inventory, locale), formatDay(inventory.date, locale))
+      }
+      actions={actions}
+    >
+      {isEmpty ? (
+        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
+          <View className="gap-2 px-gutter">
+            <UnfinishedCapture inventoryId={id} />
+          </View>
+          <NoLots inventoryId={id} onCamera={openCamera} gallery={gallery} />
+        </ScrollView>
+      ) : (
+        <>
+          <LotBrowser inventoryId={id} {...{ state, listing, selection, openLotId, onOpen }} listRef={list} />
+          {ticked ? (
+            <SelectionBar inventoryId={id} ticked={ticked} onDone={selection.end} />
+          ) : (
+            <FloatingButton icon={Camera} label={t('lotList.camera')} onPress={openCamera} />
+          )}
+        </>
+      )}
+      {gallery.veil}
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Inventory } from '@art-inventory/core';
+import { BODY, groupBy, readRecord, selectRecords } from '../records';
+import type { Tx } from '../tx';
+import { NOTHING_PENDING, pendingByInventory, type Pending } from './pending';
+import { TALLY, type TallyRow } from './totals';
+
+export function liveInventories(tx: Tx): Promise<Inventory[]> {
+  return selectRecords<Inventory>(tx, `parent_id IS NULL AND ${BODY} ->> 'deletedAt' IS NULL`);
+}
+
+/** Null for an inventory that is deleted or unknown. */
+export async function readInventory(tx: Tx, id: string): Promise<Inventory | null> {
+  const inventory = await readRecord(tx, 'inventory', id);
+  return inventory?.deletedAt === null ? inventory : null;
+}
+
+export interface InventorySummary {
+  inventory: Inventory;
+  tallies: TallyRow[];
+  /** Of the inventory or any of its lots. */
+  updatedAt: number;
+  pending: Pending;
+}
+
+/** The latest worked on first. */
+export async function summariseInventories(tx: Tx): Promise<InventorySummary[]> {
+  const rows = await tx.all<TallyRow & { id: string; updatedAt: number }>(
+    `SELECT inventory_id AS id, max(updated_at) AS updatedAt, ${TALLY} FROM lot_index GROUP BY inventory_id, currency`,
+  );
+  const talliesOf = groupBy(rows, ({ id }) => id);
+  const pending = await pendingByInventory(tx);
+  return (await liveInventories(tx))
+    .map((inventory) => {
+      const tallies = talliesOf.get(inventory.id) ?? [];
+      const updatedAt = Math.max(inventory.updatedAt, ...tallies.map((tally) => tally.updatedAt));
+      return { inventory, tallies, updatedAt, pending: pending.get(inventory.id) ?? NOTHING_PENDING };
+    })
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+}
+
+/** Live lots whose inventory was deleted on another device. */
+export interface StrandedLots {
+  inventory: Inventory;
+  lotIds: string[];
+}
+
+/** This user's own, or with `everyones` those of the whole organisation. */
+export async function strandedLots(tx: Tx, { everyones }: { everyones: boolean }): Promise<StrandedLots[]> {
+  const deleted = await selectRecords<Inventory>(
+    tx,
+    `parent_id IS NULL AND ${BODY} ->> 'deletedAt' IS NOT NULL
+     AND EXISTS (SELECT 1 FROM lot_index WHERE inventory_id = records.id)`,
+  );
+  const stranded: StrandedLots[] = [];
+  for (const inventory of deleted) {
+    const lots = await tx.all<{ id: string }>(
+      `SELECT id FROM lot_index JOIN records USING (id)
+       WHERE inventory_id = ? AND (? OR ${BODY} ->> 'ownerId' = ?) ORDER BY lot_number`,
+      inventory.id,
+      Number(everyones),
+      tx.userId,
+    );
+    if (lots.length > 0) stranded.push({ inventory, lotIds: lots.map(({ id }) => id) });
+  }
+  return stranded;
+}
