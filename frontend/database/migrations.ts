@@ -60,6 +60,31 @@ export const MIGRATIONS = [
     replaces TEXT NOT NULL
   );
 
+  -- Shots and picked files, for as long as they wait in a tray or have yet to be reduced.
+  CREATE TABLE incoming_photos (
+    seq INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    tray TEXT,
+    owner_id TEXT NOT NULL,
+    name TEXT,
+    fingerprint TEXT,
+    already_in_lot INTEGER,
+    lot_key TEXT,
+    urgent INTEGER NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    width INTEGER,
+    height INTEGER
+  );
+
+  -- Photos whose files are to be removed. A row outlives its files, so a kill leaves no orphan.
+  CREATE TABLE discarded_photos (id TEXT NOT NULL);
+  CREATE TRIGGER discard_erased AFTER UPDATE OF server ON records WHEN instr(new.server, '"erased":true') BEGIN
+    INSERT INTO discarded_photos
+    SELECT new.id WHERE new.kind = 'photo'
+    UNION SELECT id FROM records WHERE parent_id = new.id AND kind = 'photo' AND new.server ->> 'mergedInto' IS NULL
+    UNION SELECT id FROM incoming_photos WHERE owner_id = new.id AND tray IS NOT NULL;
+  END;
+
   CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   `,
 ];

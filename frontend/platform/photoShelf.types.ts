@@ -12,3 +12,30 @@ export interface PhotoFiles {
   /** Removing a missing file is no error. */
   remove(photoId: string, size: PhotoSize): Promise<void>;
 }
+
+/** A picture outside the shelf: a Blob in a browser, a file's URI on a phone. */
+export type LooseFile = Blob | string;
+
+/** `original` is the picture as it was shot or picked, kept only until it has been reduced. */
+export type ShelfCopy = PhotoSize | 'original';
+
+export interface ShownFile {
+  uri: string;
+  release(): void;
+}
+
+/** One user's photos on this device. */
+export interface PhotoShelf extends PhotoFiles {
+  /** Takes the file over: on a phone it is moved, not copied. Whole or not at all. */
+  keep(photoId: string, copy: ShelfCopy, file: LooseFile): Promise<void>;
+  remove(photoId: string, copy: ShelfCopy): Promise<void>;
+  original(photoId: string): Promise<LooseFile | undefined>;
+  /** The ids of the photos whose original is here. */
+  originals(): Promise<string[]>;
+  /** An address for an image view, good until it is released. */
+  show(photoId: string, size: PhotoSize): Promise<ShownFile | undefined>;
+  /** Tells when a size of this photo arrives. Returns the way to stop. */
+  watch(photoId: string, listener: () => void): () => void;
+  /** Removes every file, at sign-out. */
+  wipe(): Promise<void>;
+}
