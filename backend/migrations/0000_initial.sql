@@ -25,6 +25,8 @@ CREATE TABLE "exports" (
 	"progress" real DEFAULT 0 NOT NULL,
 	"file_name" text NOT NULL,
 	"error" text,
+	"attempt" integer DEFAULT 0 NOT NULL,
+	"heard_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "exports_org_id_id_pk" PRIMARY KEY("org_id","id")

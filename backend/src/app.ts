@@ -6,6 +6,7 @@ import { answerFailures, refuseUnknownPath } from './middleware/errors.middlewar
 import { logRequests } from './middleware/requestLog.middleware';
 import { allowOrigins, refusePlainHttp, securityHeaders } from './middleware/transport.middleware';
 import { apiRoutes } from './routes/api.routes';
+import { openApiRoutes } from './routes/openapi.routes';
 import { webRoutes } from './routes/web.routes';
 
 export function createApp({ settings, services, log }: Backend, allowPlainHttp: boolean): Express {
@@ -19,6 +20,7 @@ export function createApp({ settings, services, log }: Backend, allowPlainHttp: 
   app.use(API_ROOT, allowOrigins(settings.CORS_ORIGINS));
   app.use(compression());
   app.use(apiRoutes(services));
+  app.use(openApiRoutes());
   app.use(webRoutes(settings.WEB_DIR));
   app.use(refuseUnknownPath);
   app.use(answerFailures(log));

@@ -79,6 +79,8 @@ export async function startServer(
   try {
     listener = createListener(settings, allowPlainHttp);
     backend = await openBackend(settings, overrides);
+    // Wrong storage settings stop the start, not the first upload.
+    await backend.files.read('probe');
     listener.on('request', createApp(backend, allowPlainHttp));
     if (settings.RUN_JOBS) await startWorking(backend.services);
     await once(listener.listen(settings.PORT, settings.HOST), 'listening');

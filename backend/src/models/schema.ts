@@ -156,6 +156,9 @@ export const exportJobs = pgTable(
     progress: real('progress').notNull().default(0),
     fileName: text('file_name').notNull(),
     error: text('error'),
+    attempt: integer('attempt').notNull().default(0),
+    /** A running export that falls silent is taken over by another worker. */
+    heardAt: instant('heard_at').notNull().defaultNow(),
     createdAt: instant('created_at').notNull().defaultNow(),
     expiresAt: instant('expires_at').notNull(),
   },

@@ -3,6 +3,7 @@ import type { Locale, Role, SignedIn } from '@art-inventory/core';
 import { readSettings } from '../../src/config/env';
 import { createLog } from '../../src/config/log';
 import { startServer, type ServerOverrides } from '../../src/server';
+import type { FileStore } from '../../src/storage/fileStore';
 import { clientOf, type Client } from './client';
 import { DraftStandIn } from './draftStandIn';
 import { createSite, type Site } from './site';
@@ -81,3 +82,9 @@ export async function startTestServer({ env, site: givenSite, ...overrides }: Te
   };
 }
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+export async function keysIn(files: FileStore, prefix: string): Promise<string[]> {
+  const keys: string[] = [];
+  for await (const key of files.list(prefix)) keys.push(key);
+  return keys.sort();
+}
