@@ -1,14 +1,13 @@
 import { INTL_TAGS, localDay } from '@art-inventory/core';
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 import { TurboModuleRegistry } from 'react-native';
 import type { DatePickerProps } from 'react-native-date-picker';
 import type { DayPickerProps } from './dayPicker.types';
 
 function NativeWheels(props: DatePickerProps) {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading it throws in Expo Go
-  const { default: Wheels } =
-    require('react-native-date-picker') as typeof import('react-native-date-picker');
-  return <Wheels {...props} />;
+  const library = require('react-native-date-picker') as { default: ComponentType<DatePickerProps> };
+  return <library.default {...props} />;
 }
 
 /** Expo Go lacks the native module, so there the date is only typed. */
