@@ -1,6 +1,6 @@
 import { ensureBrowser } from './lib/browser.js';
 import { ensureInstalled } from './lib/install.js';
-import { fail, FRONTEND, programOf, say, succeeds } from './lib/run.js';
+import { chosenFrom, fail, FRONTEND, programOf, say, succeeds } from './lib/run.js';
 import { ensureWebApp } from './lib/webApp.js';
 
 const node = (args, options) => succeeds(process.execPath, args, options);
@@ -15,10 +15,7 @@ const SUITES = {
   },
 };
 
-const asked = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
-const unknown = asked.find((name) => !Object.hasOwn(SUITES, name));
-if (unknown) fail(`Unknown suite "${unknown}". Choose among: ${Object.keys(SUITES).join(', ')}.`, 2);
-
+const asked = chosenFrom(SUITES);
 ensureInstalled();
 // Once and ahead, so that no test waits for the download. Without it, the model's tests are skipped.
 node(['--import', 'tsx', 'backend/tools/fetchModel.ts']);

@@ -17,6 +17,14 @@ export function fail(message, code = 1) {
   process.exit(code);
 }
 
+/** The keys of `choices` that the command line names, or else all of them. */
+export function chosenFrom(choices) {
+  const asked = process.argv.slice(2);
+  const unknown = asked.find((name) => !Object.hasOwn(choices, name));
+  if (unknown) fail(`Unknown argument "${unknown}". Choose among: ${Object.keys(choices).join(', ')}.`, 2);
+  return asked.length > 0 ? asked : Object.keys(choices);
+}
+
 export const succeeds = (command, args, options) =>
   spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', ...options }).status === 0;
 
