@@ -7,7 +7,7 @@ export type Session = (input: Float32Array | BigInt64Array) => Promise<Float32Ar
 /** More threads than this gain little on one picture. */
 const MOST_THREADS = 4;
 
-async function loadRuntime() {
+export async function loadRuntime() {
   // Read as the library loads; without it, ONNX Runtime reports to Microsoft.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   try {

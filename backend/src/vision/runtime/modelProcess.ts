@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 import type { Health } from '@art-inventory/core';
+import { TYPESCRIPT_LOADER } from '../../config/loader';
 import type { DraftOrder } from '../contract';
 import type { FromModel, ModelSettings, Outcome, ToModel } from './messages';
 
@@ -14,7 +14,6 @@ export interface ProcessSettings extends ModelSettings {
 }
 
 const PROGRAM = fileURLToPath(new URL('child.ts', import.meta.url));
-const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 const HUNG_AFTER_MS = 120_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 15 * 60_000;
