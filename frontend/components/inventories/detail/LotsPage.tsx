@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { UnfinishedCapture } from '@/components/capture/UnfinishedCapture';
 import { useGallery } from '@/components/capture/useGallery';
+import { ExportSheet } from '@/components/exports/ExportSheet';
 import { Button } from '@/components/ui/Button';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -107,6 +108,7 @@ export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen
           )}
         </>
       )}
+      <ExportSheet inventoryId={id} open={exporting} onClose={() => setExporting(false)} />
       {gallery.veil}
     </Page>
   );
