@@ -1,3 +1,4 @@
+// @ts-expect-error -- the preset ships an empty type file
 import nativewind from 'nativewind/preset';
 import { corners, palette, sizes, typefaces, typeScale } from './constants/tokens';
 

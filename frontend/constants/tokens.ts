@@ -65,4 +65,5 @@ export const DESK_FROM_WIDTH = 900;
 export const shadows = {
   faint: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.06)' },
   floating: { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.14)' },
+  rising: { boxShadow: '0 -10px 20px -8px rgba(0, 0, 0, 0.1)' },
 } as const;

@@ -40,9 +40,9 @@ export const common = bilingual({
     loading: 'Chargement',
     clearSearch: 'Effacer la recherche',
     saveFailed: 'L’enregistrement a échoué. Veuillez réessayer.',
-    diskFull: 'Cet appareil est plein : rien n’a été enregistré. Libérez de l’espace, puis réessayez.',
+    diskFull: 'Cet appareil est plein : rien n’a été enregistré. Libérez de l’espace, puis réessayez.',
     discard: {
-      title: 'Abandonner les modifications ?',
+      title: 'Abandonner les modifications ?',
       message: 'Votre saisie n’a pas été enregistrée.',
       confirm: 'Abandonner',
       cancel: 'Continuer',

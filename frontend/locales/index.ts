@@ -11,3 +11,4 @@ export { errors } from './errors';
 export { members } from './members';
 export { settings } from './settings';
 export { sync } from './sync';
+export { exportSheet } from './exportSheet';

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAfterModal } from '@/hooks/useAfterModal';
 import { Dialog } from './Dialog';
-import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
+import { IconDisc } from './IconDisc';
 import { Tap } from './Tap';
 import { Type } from './Type';
 
@@ -51,9 +51,7 @@ export function ActionMenu({ label, title = label, actions, trigger }: ActionMen
                 }}
                 className="flex-row items-center gap-3 py-1.5"
               >
-                <View className={`rounded-full p-2.5 ${destructive ? 'bg-danger-tint' : 'bg-track'}`}>
-                  <Glyph icon={icon} tone={destructive ? 'danger' : 'green'} />
-                </View>
+                <IconDisc icon={icon} tint={destructive ? 'danger' : 'greenTint'} />
                 <View className="flex-1">
                   <Type variant="large" tone={destructive ? 'danger' : 'ink'}>
                     {name}

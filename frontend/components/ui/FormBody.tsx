@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/constants/tokens';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
@@ -12,11 +12,10 @@ interface FormBodyProps {
   children: ReactNode;
   /** A row of buttons that stays in reach, above the keyboard when it is open. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling column with gutters, which keeps the focused field above the keyboard. */
-export function FormBody({ children, footer, scrollRef }: FormBodyProps) {
+export function FormBody({ children, footer }: FormBodyProps) {
   const clearance = useBottomClearance();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -24,7 +23,6 @@ export function FormBody({ children, footer, scrollRef }: FormBodyProps) {
   return (
     <View className="flex-1">
       <KeyboardSafeScroll
-        ref={scrollRef}
         bottomOffset={footerHeight + ROOM_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

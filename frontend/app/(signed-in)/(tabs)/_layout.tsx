@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TAB_BAR_ROOM, TabCapsule } from '@/components/shell/TabCapsule';
+import { TabBarRoom } from '@/hooks/useBottomClearance';
+
+export default function TabsLayout() {
+  return (
+    <TabBarRoom value={TAB_BAR_ROOM}>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabCapsule {...props} />}>
+        <Tabs.Screen name="(catalogue)" />
+        <Tabs.Screen name="settings" />
+      </Tabs>
+    </TabBarRoom>
+  );
+}

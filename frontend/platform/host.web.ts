@@ -1,0 +1,38 @@
+import type { Host } from './host';
+
+const LOCK = 'art-inventory-storage';
+const tabs = new BroadcastChannel(LOCK);
+let claim: Promise<void> | undefined;
+
+function holdLock(onWaiting: () => void): Promise<void> {
+  return new Promise((held, failed) => {
+    // After a reload the lock of the page before takes a moment to go.
+    const waiting = setTimeout(onWaiting, 500);
+    navigator.locks
+      .request(LOCK, () => {
+        clearTimeout(waiting);
+        // Only unloading closes the database's files, and it frees the lock with them.
+        tabs.onmessage = () => location.reload();
+        held();
+        return new Promise(() => undefined);
+      })
+      .catch(failed);
+  });
+}
+
+export const host: Host = {
+  isBrowser: true,
+  // A built web app is served by its own server; only Expo's development server is apart from it.
+  defaultServerUrl: (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || location.origin,
+  claimStorage: (onWaiting) => (claim ??= holdLock(onWaiting)),
+  takeOver: () => tabs.postMessage('leave'),
+  keepForOffline() {
+    // Either may be refused, as in a private window; the app then still works while it is open.
+    navigator.storage.persist().catch(() => undefined);
+    if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+  },
+  declareLanguage(locale) {
+    document.documentElement.lang = locale;
+  },
+  restart: () => location.reload(),
+};
