@@ -1,5 +1,6 @@
 import { accountsController } from '../controllers/accounts.controller';
 import { draftsController } from '../controllers/drafts.controller';
+import { exportsController } from '../controllers/exports.controller';
 import type { Handlers } from '../controllers/handler';
 import { membersController } from '../controllers/members.controller';
 import { photosController } from '../controllers/photos.controller';
@@ -9,6 +10,7 @@ export const HANDLERS: Handlers = {
   health: (_call, { health }) => health.report(),
   ...accountsController,
   ...draftsController,
+  ...exportsController,
   ...membersController,
   ...photosController,
   ...syncController,

@@ -1,5 +1,6 @@
 import { createAccountService } from './accounts.service';
 import { createDraftService } from './drafts.service';
+import { createExportService } from './exports.service';
 import type { Foundation } from './foundation';
 import { createHealthService } from './health.service';
 import { createInvitationService } from './invitations.service';
@@ -7,6 +8,8 @@ import { createLimitService } from './limits.service';
 import { createMemberService } from './members.service';
 import { createOperatorService } from './operator.service';
 import { createPhotoService } from './photos.service';
+import { createPrivacyService } from './privacy.service';
+import { createPurgeService } from './purge.service';
 import { createRecordService } from './records.service';
 import { createSessionService } from './sessions.service';
 import { createSyncService } from './sync.service';
@@ -14,11 +17,16 @@ import { createSyncService } from './sync.service';
 export async function createServices(foundation: Foundation) {
   const sessions = await createSessionService(foundation);
   const records = createRecordService(foundation);
+  const photos = createPhotoService(foundation, records);
+  const purge = createPurgeService(foundation, records, photos);
   return {
     sessions,
     records,
     sync: createSyncService(foundation, records),
-    photos: createPhotoService(foundation, records),
+    photos,
+    purge,
+    privacy: createPrivacyService(foundation, purge),
+    exports: await createExportService(foundation),
     health: createHealthService(foundation),
     drafts: createDraftService(foundation),
     limits: createLimitService(foundation),

@@ -1,3 +1,5 @@
+import type { Blob } from 'node:buffer';
+import type { Stream } from 'node:stream';
 import { CATEGORY_LABELS, CONDITION_LABELS, lengthIn, STATUS_LABELS } from '@art-inventory/core';
 import { allRows, INKS, type Catalogue, type ListedLot, type Sum } from '@art-inventory/core/catalogue';
 import writeExcelFile, { type Cell, type CellObject, type Feature } from 'write-excel-file/node';
@@ -57,7 +59,6 @@ function lotColumns({ words, locale, unit, includeReserves }: Catalogue): Column
     [words.conditionNotes, 32, (lot) => text(lot.conditionNotes)],
     [words.provenance, 32, (lot) => text(lot.provenance)],
     [words.status, 12, (lot) => text(STATUS_LABELS[lot.status][locale])],
-    [words.photos, 10, (lot) => figure(lot.photos.length)],
   ];
 }
 
@@ -86,7 +87,7 @@ function totalsSheet({ words, organisation, title, facts, rooms, total }: Catalo
 }
 
 /** Filter buttons on the first sheet's header row. */
-function filters(lastCell: string): Feature<unknown> {
+function filters(lastCell: string): Feature<Stream | Buffer | Blob> {
   const transform = (xml: string, _: unknown, { sheetIndex }: { sheetIndex: number }) =>
     sheetIndex === 0 ? xml.replace('</sheetData>', `</sheetData><autoFilter ref="A1:${lastCell}"/>`) : xml;
   return { files: { transform: { 'xl/worksheets/sheet{id}.xml': { transform } } } };

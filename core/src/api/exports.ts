@@ -26,6 +26,7 @@ export const exportJobSchema = z.object({
   fileName: z.string(),
   /** Relative to the server; downloading it takes the session. */
   fileUrl: z.string().nullable(),
+  /** The error code of a failed export. */
   error: z.string().nullable(),
   createdAt: z.iso.datetime(),
 });

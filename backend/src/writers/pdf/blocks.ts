@@ -117,7 +117,10 @@ export class Blocks {
       for (const [index, { width, style }] of withdrawn ? estimate.entries() : []) {
         pages.fill('muted', RIGHT - width, top + (index + 0.5) * style.leading, width, 0.5);
       }
-      pages.flow(text, textLeft);
+      pages.flow(text, textLeft, () => {
+        pages.y += PADDING;
+        pages.place(type.wrap(`(${lot.lotNumber})`, STYLES.muted, WIDTH), LEFT, pages.y);
+      });
       if (pages.count === firstPage) pages.y = top + whole;
       pages.y += PADDING;
       pages.rule('rule', 0.5);

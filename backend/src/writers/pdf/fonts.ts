@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
@@ -21,7 +22,7 @@ const opened = new Map<string, Font>();
 function open(file: string): Font {
   let font = opened.get(file);
   if (!font) {
-    font = openSync(require.resolve(file)) as Font;
+    font = create(readFileSync(require.resolve(file))) as Font;
     if (font.variationAxes.wght) font = font.getVariation({ wght: 400 });
     opened.set(file, font);
   }

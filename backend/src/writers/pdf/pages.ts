@@ -59,13 +59,14 @@ export class Pages {
     this.open();
   }
 
-  /** Turns the page unless a block of this height fits. */
-  keep(height: number): void {
-    if (this.y + height <= BOTTOM) return;
+  /** Turns the page unless a block of this height fits, and tells whether it did. */
+  keep(height: number): boolean {
+    if (this.y + height <= BOTTOM) return false;
     this.close();
     this.open();
     this.place(this.runningTitle, LEFT, PAGE.top - 26);
     this.onTurn?.();
+    return true;
   }
 
   /** Draws lines from `top` down, starting at `x` or ending there. */
@@ -76,10 +77,10 @@ export class Pages {
     }
   }
 
-  /** Draws lines at the current place, over as many pages as they need. */
-  flow(lines: Line[], x: number): void {
+  /** Draws lines at the current place, over as many pages as they need. `resume` opens each new one. */
+  flow(lines: Line[], x: number, resume?: () => void): void {
     for (const line of lines) {
-      this.keep(line.style.leading);
+      if (this.keep(line.style.leading)) resume?.();
       this.place([line], x, this.y);
       this.y += line.style.leading;
     }

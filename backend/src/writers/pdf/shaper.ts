@@ -16,7 +16,16 @@ export interface Shaped {
   rightToLeft: boolean;
 }
 
+interface Run {
+  font: Font;
+  text: string;
+  digits: boolean;
+}
+
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const DIGIT = /\p{Nd}/u;
+/** Inter draws the gap in "1 800 €" too fine to see at this size. */
+const THOUSANDS_GAP = /\u202f/g;
 const MARKS = /\p{M}/u;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
@@ -58,26 +67,34 @@ export class Shaper {
       const interact = (face === 'serif' && /\D/.test(word)) || RIGHT_TO_LEFT.test(word) || MARKS.test(word);
       shaped =
         interact || characters.length === 1
-          ? joined(this.runs(word, face).map(({ font, text }) => this.encode(text, font, face)))
+          ? joined(this.runs(word, face).map((run) => this.encodeRun(run, face)))
           : joined(characters.map((character) => this.shape(character, face)));
       this.words[face].set(word, shaped);
     }
     return shaped;
   }
 
-  private runs(word: string, face: Face): { font: Font; text: string }[] {
-    const runs: { font: Font; text: string }[] = [];
-    for (const character of word.replace(INVISIBLE, '')) {
+  private runs(word: string, face: Face): Run[] {
+    const runs: Run[] = [];
+    for (const character of word.replace(INVISIBLE, '').replace(THOUSANDS_GAP, ' ')) {
       const point = character.codePointAt(0) ?? 0;
       const found = fontFor(face, point);
       // A character that no font holds is named, so that it is never lost without a trace.
       const text = found ? character : `[U+${point.toString(16).toUpperCase().padStart(4, '0')}]`;
       const font = found ?? mainFont(face);
+      const digits = DIGIT.test(character);
       const run = runs.at(-1);
-      if (run?.font === font) run.text += text;
-      else runs.push({ font, text });
+      if (run?.font === font && run.digits === digits) run.text += text;
+      else runs.push({ font, text, digits });
     }
     return runs;
+  }
+
+  /** Figures read from the left even in Arabic, where fontkit would turn a date round. */
+  private encodeRun({ font, text, digits }: Run, face: Face): Shaped {
+    if (!digits) return this.encode(text, font, face);
+    const figures = [...text].map((digit) => ({ ...this.encode(digit, font, face), rightToLeft: false }));
+    return { ...joined(figures), rightToLeft: RIGHT_TO_LEFT.test(text) };
   }
 
   private encode(text: string, font: Font, face: Face): Shaped {

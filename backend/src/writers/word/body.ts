@@ -109,7 +109,7 @@ export function documentPart(catalogue: Catalogue, covers: Set<number> | null): 
       table(widths, [
         lotHeads,
         ...rows.map((lot) => lotRow(lot, words.colon, covers)),
-        subtotal ? sumRow(subtotal, [widths.length - 1, 1], true) : '',
+        subtotal ? sumRow(subtotal, covers ? [2, 2] : [2, 1], true) : '',
       ]),
     ]),
     textParagraph('Heading1', words.summary),

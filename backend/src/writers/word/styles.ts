@@ -40,7 +40,7 @@ const PARAGRAPH_STYLES: Record<string, Style> = {
   Header: { name: 'header', ...MARGIN_NOTE },
   Footer: { name: 'footer', ...MARGIN_NOTE },
   Organisation: { name: 'Organisation', size: 13, ink: 'green', bold: true, after: 22, underlined: true },
-  InventoryFact: { name: 'Inventory Fact', size: 11, after: 2 },
+  InventoryFact: { name: 'Inventory Fact', size: 10, after: 3 },
   ColumnHead: { name: 'Column Head', ...LABEL },
   FiguresHead: { name: 'Figures Head', ...LABEL, right: true },
   LotNumber: { name: 'Lot Number', size: 11, ink: 'green', serif: true },
@@ -92,7 +92,7 @@ export function stylesPart(locale: Locale): string {
     .map(([side, points]) => `<w:${side} w:w="${twips(points)}" w:type="dxa"/>`)
     .join('');
   return `${PROLOGUE}<w:styles ${WORD_NAMESPACE}>
-<w:docDefaults><w:rPrDefault><w:rPr>${typeface('Calibri')}<w:sz w:val="19"/><w:lang w:val="${INTL_TAGS[locale]}"/></w:rPr></w:rPrDefault><w:pPrDefault/></w:docDefaults>
+<w:docDefaults><w:rPrDefault><w:rPr>${typeface('Arial')}<w:sz w:val="18"/><w:lang w:val="${INTL_TAGS[locale]}"/></w:rPr></w:rPrDefault><w:pPrDefault/></w:docDefaults>
 <w:style w:type="paragraph" w:default="1" w:styleId="Normal"><w:name w:val="Normal"/><w:qFormat/></w:style>
 ${Object.entries(PARAGRAPH_STYLES)
   .map(([id, style]) => paragraphStyle(id, style))
