@@ -79,6 +79,6 @@ export async function openWorkspace(account: Account, onUnauthenticated: () => v
 
 export async function eraseStore(name: string): Promise<void> {
   await eraseDatabase(name);
-  await handover.clear();
+  handover.clear();
   await (await openPhotoShelf(name)).wipe();
 }

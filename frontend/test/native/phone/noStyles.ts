@@ -1,0 +1,2 @@
+// Metro compiles the stylesheet. Under Jest, class names have no effect.
+export {};
