@@ -1,0 +1,27 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { readSettings } from '../../src/config/env';
+import { startServer } from '../../src/server';
+import { DraftStandIn } from './draftStandIn';
+
+const THIS_FILE = fileURLToPath(import.meta.url);
+
+/** The real server, with a stand-in for the model, in a process of its own. */
+export async function startServerProcess(env: Record<string, string>) {
+  const child = fork(THIS_FILE, {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, LOG_REQUESTS: 'false', ...env },
+  });
+  const exited = once(child, 'exit');
+  const [url] = await Promise.race([
+    once(child, 'message'),
+    exited.then(() => Promise.reject(new Error('The server did not start.'))),
+  ]);
+  return { url: url as string, kill: () => (child.kill('SIGKILL'), exited) };
+}
+
+if (process.argv[1] === THIS_FILE) {
+  process.on('disconnect', () => process.exit());
+  process.send?.((await startServer(readSettings(), { draftEngine: new DraftStandIn() })).url);
+}
