@@ -56,8 +56,9 @@ export async function openLocalStore(
     device: '',
     now,
   };
-  tx.device = (await readSetting(tx, 'device')) ?? randomId().slice(-12);
-  await writeSetting(tx, 'device', tx.device);
+  const device = await readSetting(tx, 'device');
+  tx.device = device ?? randomId().slice(-12);
+  if (!device) await writeSetting(tx, 'device', tx.device);
 
   const listeners = new Set<() => void>();
   let tail: Promise<unknown> = Promise.resolve();

@@ -11,7 +11,7 @@ import type { PhotoDownloads } from './downloads';
 import { exchangeRecords } from './exchange';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from './status';
 
-const POLL_MS = 3000;
+export const POLL_MS = 3000;
 /** Gathers a run of writes into one request. */
 const GATHER_MS = 250;
 const RETRY_STUCK_MS = 5 * 60_000;

@@ -1,5 +1,6 @@
 import type { Locale } from '@art-inventory/core';
 import type { Api } from '@/api/client';
+import { saveLeftoverTyping } from '@/database/actions/typing';
 import { openLocalStore, type LocalStore } from '@/database/store';
 import type { SqlConnection } from '@/database/tx';
 import { DraftQueue } from '@/drafts/queue';
@@ -56,6 +57,7 @@ export async function startWorkspace<Shelf extends PhotoFiles>(
   } = settings;
   const store = await openLocalStore(connection, { userId, now });
   const onError = (error: unknown) => onNotice({ kind: 'device_error', error });
+  await store.write(saveLeftoverTyping).catch(onError);
   const parts = { store, api, shelf, onError };
   const downloads = new PhotoDownloads(parts);
   const drafts = new DraftQueue({

@@ -81,6 +81,8 @@ export const lotSchema = lotFieldsSchema.extend({
   formerNumber: lotNumberSchema.nullable(),
   /** The inventory's `numbering` when this number was given. */
   numbering: z.int().min(0),
+  /** Where it was before its last move. Nobody else gets that number, so it can have it back. */
+  leftPlace: z.object({ inventoryId: idSchema, lotNumber: lotNumberSchema, numbering: z.int() }).nullable(),
   /** The fields whose present value came from a draft. */
   aiFields: z.array(z.enum(DRAFTED_FIELDS)),
 });

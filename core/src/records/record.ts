@@ -26,6 +26,7 @@ const BLANK_CONTENTS = {
     inventoryId: NOBODY,
     lotNumber: 1,
     formerNumber: null,
+    leftPlace: null,
     numbering: 0,
     title: '',
     description: '',

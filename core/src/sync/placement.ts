@@ -39,20 +39,26 @@ export async function placeLot(
   const returnsAfterRenumber = lot.deletedAt === null && lot.numbering !== inventory.numbering;
   if (arrives || returnsAfterRenumber) {
     const asked = arrives ? wanted : lot.lotNumber;
-    const lotNumber = grantNumber(inventory.usedNumbers, claimedNumbers[inventory.id] ?? [], asked);
-    lot = {
-      ...lot,
-      lotNumber,
-      numbering: inventory.numbering,
-      formerNumber: before?.lotNumber ?? lot.formerNumber,
-    };
+    const { numbering, usedNumbers } = inventory;
+    const left = arrives ? before?.leftPlace : null;
+    const isItsOwn =
+      left?.inventoryId === inventory.id && left.numbering === numbering && left.lotNumber === asked;
+    const lotNumber = isItsOwn ? asked : grantNumber(usedNumbers, claimedNumbers[inventory.id] ?? [], asked);
+    lot = { ...lot, lotNumber, numbering, formerNumber: before?.lotNumber ?? lot.formerNumber };
+    if (arrives && before) {
+      lot.leftPlace = {
+        inventoryId: before.inventoryId,
+        lotNumber: before.lotNumber,
+        numbering: before.numbering,
+      };
+    }
     if (lotNumber !== asked) {
       // Stamped by nobody, so that only someone who has seen the notice can dismiss it.
       const at = Math.max(now, lot.updatedAt + 1);
       const stamps = { ...lot.stamps, relabelFrom: [at, ''] as [number, string] };
       lot = { ...lot, formerNumber: asked, relabelFrom: lot.relabelFrom ?? asked, stamps, updatedAt: at };
     }
-    ledger.put({ ...inventory, usedNumbers: withNumber(inventory.usedNumbers, lotNumber) });
+    ledger.put({ ...inventory, usedNumbers: withNumber(usedNumbers, lotNumber) });
   }
   ledger.put(lot);
 

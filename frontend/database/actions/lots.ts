@@ -104,3 +104,16 @@ export async function moveLots(
   );
   return numbers;
 }
+
+/** Undoes a move: each lot goes back to the inventory, number and sticker that it had. */
+export function returnLots(tx: Tx, lotsAsTheyWere: Lot[]): Promise<void> {
+  return applyEdits(
+    tx,
+    lotsAsTheyWere.map(({ id, lotNumber, inventoryId, relabelFrom }) => ({
+      kind: 'lot',
+      recordId: id,
+      lotNumber,
+      fields: { inventoryId, relabelFrom },
+    })),
+  );
+}

@@ -2,7 +2,7 @@ import { numbersOf } from '@art-inventory/core';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createApi } from '@/api/client';
 import { deleteInventory } from '@/database/actions/inventories';
-import { deleteLots, moveLots, restoreLots } from '@/database/actions/lots';
+import { deleteLots, moveLots, restoreLots, returnLots } from '@/database/actions/lots';
 import { TooManyPhotos } from '@/database/actions/photoFiles';
 import {
   addPhotos,
@@ -80,6 +80,18 @@ describe('lot numbers', () => {
     await a.write((tx) => restoreLots(tx, [ids[1]]));
     await a.sync();
     expect(await a.lot(ids[1])).toMatchObject({ lotNumber: 4, relabelFrom: 2 });
+  });
+
+  test.each([true, false])('undoing a move gives the number back (synced between: %s)', async (synced) => {
+    const [id] = await a.makeLots(estate, 3);
+    const other = await a.createInventory();
+    await a.sync();
+    const before = await a.lot(id);
+    await a.write((tx) => moveLots(tx, [id], other));
+    if (synced) await a.sync();
+    await a.write((tx) => returnLots(tx, [before]));
+    await syncAll(a, b);
+    expect(await b.lot(id)).toMatchObject({ inventoryId: estate, lotNumber: 1, relabelFrom: null });
   });
 
   test('a clerk who starts at 501 never collides, however often both sync', async () => {

@@ -1,7 +1,7 @@
 import { numbersOf } from '@art-inventory/core';
 import fc from 'fast-check';
 import { CallFailure } from '@/api/failure';
-import { deleteLots, moveLots, restoreLots } from '@/database/actions/lots';
+import { deleteLots, moveLots, restoreLots, returnLots } from '@/database/actions/lots';
 import { deletePhoto, mergeLots, movePhotos } from '@/database/actions/photos';
 
 const DAY = 24 * 3600_000;
@@ -59,7 +59,17 @@ const STEPS = {
     1,
     ({ device, deletedLot }) => deletedLot && device.write((tx) => restoreLots(tx, [deletedLot.id])),
   ],
-  moveLot: [1, ({ device, lot, inventoryId }) => device.write((tx) => moveLots(tx, [lot.id], inventoryId))],
+  moveLot: [
+    1,
+    ({ device, lot, inventoryId }) => {
+      device.beforeMove = lot;
+      return device.write((tx) => moveLots(tx, [lot.id], inventoryId));
+    },
+  ],
+  undoMove: [
+    1,
+    ({ device }) => device.beforeMove && device.write((tx) => returnLots(tx, [device.beforeMove])),
+  ],
   mergeLots: [
     1,
     async ({ device, diary, lot, other }) => {
