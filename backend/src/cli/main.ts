@@ -5,6 +5,7 @@ import { addAccountCommands } from './accounts.command';
 import { addBackupCommands } from './backup.command';
 import { addDraftCommand } from './draft.command';
 import { plainly } from './faults';
+import { addPrivacyCommands } from './privacy.command';
 import { addServeCommands } from './serve.command';
 
 dotenv.config({ quiet: true });
@@ -21,6 +22,7 @@ const program = new Command('art-inventory')
 addServeCommands(program);
 addAccountCommands(program);
 addBackupCommands(program);
+addPrivacyCommands(program);
 addDraftCommand(program);
 
 try {

@@ -3,7 +3,7 @@ import type { Log } from '../config/log';
 import type { Connection } from './connection';
 
 export async function startJobQueue({ executeSql }: Connection, log: Log): Promise<PgBoss> {
-  const jobs = new PgBoss({ db: { executeSql }, maintenanceIntervalSeconds: 30 });
+  const jobs = new PgBoss({ db: { executeSql }, schedule: false, maintenanceIntervalSeconds: 30 });
   jobs.on('error', (error) => log.fault('Job queue', error));
   return jobs.start();
 }

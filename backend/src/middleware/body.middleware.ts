@@ -6,6 +6,7 @@ import multer, { MulterError } from 'multer';
 type BodyReader = (request: Request, response: Response) => Promise<void>;
 
 const SMALL_BODY_BYTES = 16 * 1024;
+const HEAVY_BYTES = 3 * 2 ** 20;
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 const sizeText = (bytes: number) => (bytes < 2 ** 20 ? `${bytes / 1024} KB` : `${bytes / 2 ** 20} MB`);
@@ -39,6 +40,11 @@ function pictureReader(files: number): BodyReader {
       throw new Refusal('malformed_request', 'The multipart body is malformed or was cut short.');
     });
   };
+}
+
+/** Heavier than any reduced photo, or of a weight that it does not declare. */
+export function isHeavy({ pictures }: Endpoint, request: Request): boolean {
+  return !!pictures && Number(request.get('content-length') ?? Infinity) > HEAVY_BYTES;
 }
 
 export function bodyReaderFor(endpoint: Endpoint): BodyReader | undefined {

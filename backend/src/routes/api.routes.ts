@@ -3,7 +3,7 @@ import { API_ROOT, ENDPOINTS, Refusal, type Endpoint, type EndpointName } from '
 import { Router, type Request, type RequestHandler, type Response } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { FileReply } from '../controllers/handler';
-import { bodyReaderFor } from '../middleware/body.middleware';
+import { bodyReaderFor, isHeavy } from '../middleware/body.middleware';
 import type { Services } from '../services';
 import { validateAddress, validateContent } from '../validators/request.validator';
 import { HANDLERS } from './handlers';
@@ -38,16 +38,19 @@ function serve(name: EndpointName, handler: AnyHandler, services: Services): Req
     const caller = await admit(endpoint, request, services);
     const target = validateAddress(endpoint, request);
     if (caller) await services.limits.spendQuota(name, caller.user.id);
-    if (departure.signal.aborted) return;
-    await readBody?.(request, response);
 
-    const client = { address: ipKeyGenerator(request.ip ?? ''), signal: departure.signal };
-    const reply = await handler(
-      { ...caller, ...target, ...validateContent(endpoint, request), ...client },
-      services,
-    );
-    if (endpoint.response === 'file') await sendFile(response, reply as FileReply);
-    else response.json(reply);
+    const answer = async () => {
+      if (departure.signal.aborted) return;
+      await readBody?.(request, response);
+      const client = { address: ipKeyGenerator(request.ip ?? ''), signal: departure.signal };
+      const reply = await handler(
+        { ...caller, ...target, ...validateContent(endpoint, request), ...client },
+        services,
+      );
+      if (endpoint.response === 'file') await sendFile(response, reply as FileReply);
+      else response.json(reply);
+    };
+    await (caller && isHeavy(endpoint, request) ? services.limits.inTurn(caller.user.id, answer) : answer());
   };
 }
 

@@ -2,7 +2,7 @@ import { API_ROOT, ENDPOINTS, errorBodySchema, idSchema, type Endpoint } from '@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { Router } from 'express';
 import { z } from 'zod';
-import manifest from '../../../package.json';
+import { VERSION } from '../config/version';
 
 const ACCESS_NOTES = { anyone: undefined, member: 'For members.', admin: 'For admins.' };
 
@@ -53,7 +53,7 @@ function openApiDocument() {
     })),
   ]).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Art Inventory', version: manifest.version },
+    info: { title: 'Art Inventory', version: VERSION },
     servers: [{ url: API_ROOT }],
   });
 }

@@ -1,5 +1,5 @@
 import { Refusal, type ErrorCode } from '@art-inventory/core';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { HOUR_MS, MINUTE_MS } from '../config/time';
 import { addHit, clearTallies, runningTallies, type Tally } from '../models/rateLimits.model';
 import { digestOf } from '../security/codes';
@@ -17,6 +17,8 @@ const HOURLY_QUOTAS: Record<string, number> = {
   startExport: 1000,
   invite: 1000,
 };
+
+const HEAVY_UPLOADS_AT_ONCE = 2;
 
 interface Allowance {
   key: string;
@@ -45,6 +47,7 @@ function tooMany({ resetsAt }: Tally): Refusal {
 export function createLimitService({ database: { unscoped: db } }: Foundation) {
   // Attempts take turns, or a burst would pass the check before its first failure was counted.
   const oneAtATime = pLimit(1);
+  const heavyUploads = new Map<string, LimitFunction>();
 
   const countingFailures = <Result>(allowances: Allowance[], attempt: () => Promise<Result>) =>
     oneAtATime(async () => {
@@ -79,6 +82,13 @@ export function createLimitService({ database: { unscoped: db } }: Foundation) {
         db,
         accountAllowances(email, address).map(({ key }) => key),
       ),
+
+    /** Bounds the memory that a member's uploads hold. By member, so that a slow link delays no colleague. */
+    inTurn(userId: string, upload: () => Promise<void>): Promise<void> {
+      const queue = heavyUploads.get(userId) ?? pLimit(HEAVY_UPLOADS_AT_ONCE);
+      heavyUploads.set(userId, queue);
+      return queue(upload);
+    },
 
     async spendQuota(endpoint: string, userId: string): Promise<void> {
       const quota = HOURLY_QUOTAS[endpoint];

@@ -3,14 +3,11 @@ import { photoStanding } from '../models/photos.model';
 import { renditionsOf } from '../pictures/renditions';
 import { photoKey } from '../storage/keys';
 import type { Foundation } from './foundation';
-
-interface PhotoRegister {
-  notePhotoStored(orgId: string, photoId: string): Promise<unknown>;
-}
+import type { RecordService } from './records.service';
 
 const erased = () => new Refusal('erased', 'This photo was erased.');
 
-export function createPhotoService({ database, files }: Foundation, records: PhotoRegister) {
+export function createPhotoService({ database, files }: Foundation, records: RecordService) {
   const standingOf = (orgId: string, id: string) =>
     database.inOrganisation(orgId, (tx) => photoStanding(tx, orgId, id));
 
@@ -24,8 +21,19 @@ export function createPhotoService({ database, files }: Foundation, records: Pho
     return !!file;
   }
 
+  /** The photo, or its whole organisation, may have been erased while the files were written. */
+  async function register(orgId: string, id: string): Promise<void> {
+    try {
+      await records.notePhotoStored(orgId, id);
+    } catch (error) {
+      if (error instanceof Refusal) await removeFiles(orgId, id);
+      throw error;
+    }
+  }
+
   return {
     removeFiles,
+    register,
 
     /** The first picture sent under an id stays: devices keep their copies of it for good. */
     async store(orgId: string, id: string, upload: Buffer): Promise<string> {
@@ -37,7 +45,7 @@ export function createPhotoService({ database, files }: Foundation, records: Pho
         await files.put(photoKey(orgId, id, 'thumbnail'), thumbnail);
         await files.put(key, full);
       }
-      await records.notePhotoStored(orgId, id);
+      await register(orgId, id);
       return key;
     },
 

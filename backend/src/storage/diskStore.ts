@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { codeOf } from '../config/log';
 import type { FileStore } from './fileStore';
+import { unfinishedKey } from './keys';
 
 function nullIfMissing(error: unknown): null {
   if (codeOf(error) === 'ENOENT') return null;
@@ -40,7 +40,7 @@ export function createDiskStore(root: string): FileStore {
   return {
     async put(key, content) {
       const file = pathOf(key);
-      const unfinished = `${file}.${randomUUID()}.part`;
+      const unfinished = pathOf(unfinishedKey(key));
       // A stream that fails before it is read would otherwise end the process. Reading it throws too.
       if ('on' in content) content.on('error', () => undefined);
       await makeFolder(path.dirname(file));
