@@ -5,7 +5,7 @@ import { createApi } from '@/api/client';
 import { PASSWORD, startTestServer } from '../../../backend/test/support';
 import { ESTATE } from '../support/device';
 import { MemoryServer } from '../support/memoryServer';
-import { SMALL_JPEG } from '../support/realServer';
+import { smallJpeg } from '../support/realServer';
 
 let real;
 beforeAll(async () => void (real = await startTestServer()));
@@ -38,7 +38,7 @@ const change = (kind, recordId, fields, more = {}) => ({
 });
 const newLot = (inventoryId, lotNumber, fields = {}) =>
   change('lot', newId(), { inventoryId, ...fields }, { creates: true, lotNumber });
-const picture = () => new Blob([SMALL_JPEG]);
+const picture = new Blob([await smallJpeg()]);
 
 describe.each(Object.keys(SERVERS))('%s', (name) => {
   let api, token, email, code, inventoryId;
@@ -138,7 +138,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
   test.each(['before', 'after'])('links a file uploaded %s its record', async (order) => {
     const [lot, id] = [newLot(inventoryId, 1), newId()];
     const steps = [
-      () => api.call('uploadPhoto', { id, pictures: [picture()] }),
+      () => api.call('uploadPhoto', { id, pictures: [picture] }),
       () => sync({ changes: [lot, change('photo', id, { lotId: lot.recordId }, { creates: true })] }),
     ];
     expect(await refusalOf(api.call('downloadPhoto', { id }))).toBe('not_found');
@@ -173,7 +173,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
   });
 
   test('drafts for a lot that it has never heard of', async () => {
-    const draft = await api.call('draft', { id: newId(), pictures: [picture()], body: { locale: 'fr' } });
+    const draft = await api.call('draft', { id: newId(), pictures: [picture], body: { locale: 'fr' } });
     expect(draft).toMatchObject({ category: 'ceramics', title: expect.stringContaining('porcelaine') });
   });
 });
