@@ -90,11 +90,24 @@ export async function serveProgram(options: ProgramOptions = {}) {
         organisation: 'Étude Marie',
         password: 'correct horse battery',
       };
-      return clientOf(url, (await nobody.call('acceptInvitation', { body })).token);
+      const signedIn = await nobody.call('acceptInvitation', { body });
+      return { ...signedIn, ...clientOf(url, signedIn.token) };
     },
     async stop() {
       child.kill();
       await closed;
     },
   };
+}
+
+/** `art-inventory worker`, once it has said that it is running. */
+export async function workerProgram(options: ProgramOptions) {
+  const child = spawn(process.execPath, [PROGRAM, 'worker'], {
+    ...processOptions(options),
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  await Promise.race([once(child.stdout, 'data'), exited]);
+  if (child.exitCode !== null) throw new Error('The worker did not start.');
+  return { kill: () => (child.kill('SIGKILL'), exited) };
 }

@@ -18,10 +18,19 @@ export async function startServerProcess(env: Record<string, string>) {
     once(child, 'message'),
     exited.then(() => Promise.reject(new Error('The server did not start.'))),
   ]);
-  return { url: url as string, kill: () => (child.kill('SIGKILL'), exited) };
+  return {
+    url: url as string,
+    kill: () => (child.kill('SIGKILL'), exited),
+    /** The most memory that it has held so far. */
+    async peakMiB(): Promise<number> {
+      child.send('peak');
+      return (await once(child, 'message'))[0];
+    },
+  };
 }
 
 if (process.argv[1] === THIS_FILE) {
   process.on('disconnect', () => process.exit());
+  process.on('message', () => process.send?.(process.resourceUsage().maxRSS / 1024));
   process.send?.((await startServer(readSettings(), { draftEngine: new DraftStandIn() })).url);
 }
