@@ -46,6 +46,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './public/icon.png' },
   plugins: [
     'expo-router',
+    './scripts/withoutCloudBackup',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],

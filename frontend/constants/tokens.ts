@@ -53,6 +53,7 @@ export const sizes = {
   target: 44,
   control: 48,
   bar: 64,
+  capsule: 388,
   dialog: 420,
   form: 560,
   page: 720,

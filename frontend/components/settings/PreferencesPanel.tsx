@@ -1,4 +1,10 @@
-import { COMMON_CURRENCIES, localeSchema, unitSchema, type Preferences } from '@art-inventory/core';
+import {
+  COMMON_CURRENCIES,
+  formatMoney,
+  localeSchema,
+  unitSchema,
+  type Preferences,
+} from '@art-inventory/core';
 import { useTranslation } from 'react-i18next';
 import { Labelled } from '@/components/ui/Labelled';
 import { Picker } from '@/components/ui/Picker';
@@ -8,6 +14,8 @@ import { LANGUAGE_NAMES } from '@/constants/languages';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showSaveFailure } from '@/store/saveFailure';
+
+const SAMPLE_AMOUNT = 1500;
 
 export function PreferencesPanel() {
   const { t } = useTranslation();
@@ -36,7 +44,11 @@ export function PreferencesPanel() {
       </Labelled>
       <Picker
         label={t('settings.currency')}
-        options={currencies.map((value) => ({ value, label: value }))}
+        options={currencies.map((value) => ({
+          value,
+          label: value,
+          detail: formatMoney(SAMPLE_AMOUNT, value, locale),
+        }))}
         value={defaultCurrency}
         onChange={(value) => choose({ defaultCurrency: value })}
       />

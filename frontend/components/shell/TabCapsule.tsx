@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
@@ -13,6 +13,7 @@ import { shadows, sizes } from '@/constants/tokens';
 import { inventoryToCaptureIn } from '@/database/queries/captureTarget';
 import { useAppState } from '@/hooks/useAppState';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useIsDesk } from '@/hooks/useIsDesk';
 import { useToastFloor } from '@/hooks/useToastFloor';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
@@ -60,6 +61,9 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps) {
   const { store } = useWorkspace();
   const hasStuck = useAppState(({ sync }) => sync.pending.stuck > 0);
   const inSettings = state.routes[state.index]?.name === 'settings';
+  // On a desk an inventory has two panes, and the capsule keeps to the list's.
+  const inInventory = usePathname().startsWith('/inventories/');
+  const underList = useIsDesk() && inInventory;
   useToastFloor(useBottomClearance());
 
   /** The event lets a stack go back to its first screen when its own tab is tapped. */
@@ -77,28 +81,33 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-4 items-center"
+      className="absolute inset-x-0 items-center"
       style={{ bottom: insets.bottom + LIFT }}
     >
       <View
-        role="tablist"
-        className="h-bar w-full max-w-dialog flex-row rounded-sheet bg-page px-2"
-        style={shadows.floating}
+        pointerEvents="box-none"
+        className={`w-full max-w-desk px-4 ${underList ? 'items-start' : 'items-center'}`}
       >
-        <Tab
-          icon={Library}
-          label={t('common.tabs.inventories')}
-          current={!inSettings}
-          onPress={() => open('(catalogue)')}
-        />
-        <Tab icon={Camera} label={t('common.tabs.capture')} onPress={() => void capture()} />
-        <Tab
-          icon={Settings}
-          label={t('common.tabs.settings')}
-          current={inSettings}
-          flagged={hasStuck}
-          onPress={() => open('settings')}
-        />
+        <View
+          role="tablist"
+          className="h-bar w-full max-w-capsule flex-row rounded-sheet bg-page px-2"
+          style={shadows.floating}
+        >
+          <Tab
+            icon={Library}
+            label={t('common.tabs.inventories')}
+            current={!inSettings}
+            onPress={() => open('(catalogue)')}
+          />
+          <Tab icon={Camera} label={t('common.tabs.capture')} onPress={() => void capture()} />
+          <Tab
+            icon={Settings}
+            label={t('common.tabs.settings')}
+            current={inSettings}
+            flagged={hasStuck}
+            onPress={() => open('settings')}
+          />
+        </View>
       </View>
     </View>
   );

@@ -10,11 +10,14 @@ export interface FieldProps extends Labelling, Omit<TextInputProps, 'className' 
   adornment?: ReactNode;
   /** Chips under the box, each of which replaces the text. */
   suggestions?: readonly string[];
+  /** With `multiline`: starts one line high, and grows. */
+  short?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export function Field(props: FieldProps) {
-  const { label, mark, error, warning, hint, onGreen, className, adornment, suggestions, ...input } = props;
+  const { label, mark, error, warning, hint, onGreen, className, adornment, suggestions, short, ...input } =
+    props;
   const [focused, setFocused] = useState(false);
   const restingOutline = focused ? 'border-green' : 'border-field-outline';
   return (
@@ -38,8 +41,8 @@ export function Field(props: FieldProps) {
             input.onBlur?.(event);
           }}
           className={`w-0 grow rounded-card px-3 font-regular text-[16px] text-ink web:outline-green ${
-            input.multiline ? 'min-h-24 py-3 web:[field-sizing:content]' : 'min-h-[46px] py-0'
-          }`}
+            input.multiline ? 'py-3 web:[field-sizing:content]' : 'py-0'
+          } ${input.multiline && !short ? 'min-h-24' : 'min-h-[46px]'}`}
         />
         {typeof adornment === 'string' ? (
           <Type tone="muted" className="pl-1 pr-3">

@@ -1,18 +1,24 @@
 import { View } from 'react-native';
-import Svg, { Ellipse, G, Path, Rect } from 'react-native-svg';
+import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { palette } from '@/constants/tokens';
 
-/** The hairline picture frames at the top right of a page. */
+/** Two rectangles joined by mitres. */
+function frame(left: number, top: number, right: number, bottom: number, moulding: number): string {
+  const [l, t, r, b] = [left + moulding, top + moulding, right - moulding, bottom - moulding];
+  const mitres = `M${left} ${top}L${l} ${t}M${right} ${top}L${r} ${t}M${left} ${bottom}L${l} ${b}M${right} ${bottom}L${r} ${b}`;
+  return `M${left} ${top}H${right}V${bottom}H${left}ZM${l} ${t}H${r}V${b}H${l}Z${mitres}`;
+}
+
+/** The hairline picture frames at the top right of a page, each leaning on the one before. */
 export function FramesOrnament() {
   return (
-    <View aria-hidden className="pointer-events-none absolute right-0 top-0">
-      <Svg width={190} height={150} viewBox="0 0 190 150">
-        <G fill="none" stroke={palette.gold} strokeWidth={0.8} opacity={0.5}>
-          <Ellipse cx={58} cy={22} rx={30} ry={38} />
-          <Ellipse cx={58} cy={22} rx={24} ry={32} />
-          <Path d="M78 -8H168V86H78ZM87 1H159V77H87ZM78 86L87 77M168 86L159 77" />
-          <Path d="M136 52H216V124H136ZM143 59H209V117H143ZM136 52L143 59M136 124L143 117" />
-          <Rect x={152} y={68} width={48} height={40} />
+    <View aria-hidden pointerEvents="none" className="absolute right-0 top-0">
+      <Svg width={180} height={96} viewBox="0 0 180 96">
+        <G fill={palette.page} stroke={palette.gold} strokeWidth={0.8} strokeOpacity={0.55}>
+          <Path d={frame(54, -24, 190, 58, 8)} />
+          <Ellipse cx={40} cy={36} rx={24} ry={30} />
+          <Ellipse cx={40} cy={36} rx={19} ry={25} />
+          <Path d={frame(140, 50, 200, 92, 5)} />
         </G>
       </Svg>
     </View>

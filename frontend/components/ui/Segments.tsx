@@ -29,7 +29,7 @@ export function Segments<Value extends string>(props: SegmentsProps<Value>) {
             aria-checked={chosen}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            className={`shrink grow justify-center rounded-lg px-2 ${chosen ? 'bg-green' : 'bg-transparent'}`}
+            className={`flex-1 justify-center rounded-lg px-1 ${chosen ? 'bg-green' : 'bg-transparent'}`}
           >
             <Type variant="strong" tone={chosen ? 'page' : 'ink'} className="text-center">
               {option.label}
