@@ -1,0 +1,37 @@
+import type { Detail } from '../wording/reading';
+import { narrow, ranked, type Odds } from './odds';
+import { softmax, type Sight } from './sight';
+import { withDescendants, type Answer, type Question } from './terms';
+
+/** However readily a question is answered, the finer answer must be this sure. */
+const FINER_CONFIDENCE = 0.7;
+
+const oddsOf = (question: Question, sight: Sight): Odds<Answer> =>
+  softmax(new Map(withDescendants(question.answers).map((answer) => [answer, sight(answer.probes)])));
+
+function detailsOf(question: Question, answer: Answer, sight: Sight): Detail[] {
+  return answer.term ? [{ question, term: answer.term }, ...ask(answer.followUps, sight)] : [];
+}
+
+/** The answers that are sure enough to write. */
+export function ask(questions: Question[], sight: Sight): Detail[] {
+  return questions.flatMap((question) => {
+    const odds = oddsOf(question, sight);
+    const [best] = ranked(question.answers, odds);
+    if (!best || best.share < question.confidence) return [];
+    return detailsOf(
+      question,
+      narrow(best.node, odds, Math.max(question.confidence, FINER_CONFIDENCE)),
+      sight,
+    );
+  });
+}
+
+/** Every broad answer with its probability, likeliest first. */
+export function possibleAnswers(question: Question, sight: Sight): { details: Detail[]; share: number }[] {
+  const odds = oddsOf(question, sight);
+  return ranked(question.answers, odds).flatMap(({ node, share }) => {
+    const { term } = narrow(node, odds, FINER_CONFIDENCE * share);
+    return term ? [{ details: [{ question, term }], share }] : [];
+  });
+}
