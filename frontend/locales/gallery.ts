@@ -53,6 +53,7 @@ export const gallery = bilingual({
     aShot: 'a shot',
     unreadable_one: 'Not a readable picture, so left out: {{names}}',
     unreadable_other: '{{count}} files are not readable pictures, and were left out: {{names}}',
+    tooLarge: 'Over {{limit}} megapixels, so left out: {{names}}',
     notCopied_one: 'The import stopped before this photo. Pick it again: {{names}}',
     notCopied_other: 'The import stopped before {{count}} photos. Pick them again: {{names}}',
     postponed: 'Some photos are saved but cannot be shown yet. They will be prepared once you are online.',
@@ -114,6 +115,7 @@ export const gallery = bilingual({
     aShot: 'une prise de vue',
     unreadable_one: 'Image illisible, donc écartée : {{names}}',
     unreadable_other: '{{count}} fichiers illisibles ont été écartés : {{names}}',
+    tooLarge: 'Au-delà de {{limit}} mégapixels, donc hors de l’import : {{names}}',
     notCopied_one: 'L’import s’est arrêté avant cette photo. Choisissez-la de nouveau : {{names}}',
     notCopied_other: 'L’import s’est arrêté avant {{count}} photos. Choisissez-les de nouveau : {{names}}',
     postponed:

@@ -2,7 +2,6 @@
  * The way in for every photo: original onto the shelf, row in a tray, then reduced in the background.
  * A tray can become lots as soon as its originals are on the shelf.
  */
-import { proposeLots } from '@art-inventory/core';
 import { v7 as newId } from 'uuid';
 import type { Pool } from '@/api/pool';
 import { TooManyPhotos } from '@/database/actions/photoFiles';
@@ -14,6 +13,7 @@ import type { LooseFile } from '@/platform/photoShelf.types';
 import type { PickedFile } from '@/platform/pictures.types';
 import { Copier } from './copier';
 import type { IntakeDevice, IntakeParts } from './parts';
+import { sortPicks } from './picks';
 import { Reducer } from './reducer';
 import { mendAfterKill } from './resume';
 import { createSweeper } from './sweeper';
@@ -88,19 +88,9 @@ export class Intake {
 
   /** Puts files in a tray and starts copying them. Names those that it turns away, and returns the others' ids. */
   async admit(tray: Tray, files: PickedFile[]): Promise<string[]> {
-    const { store, picker, onNotice } = this.parts;
+    const { store } = this.parts;
     await this.ready;
-    const readable = files.filter(({ fingerprint }) => fingerprint).map((file) => ({ ...file, id: newId() }));
-    const lots = tray.kind === 'import' ? proposeLots(readable) : [readable];
-    const photos = lots.flatMap((lot) =>
-      lot.map((photo) => ({ ...photo, fingerprint: photo.fingerprint ?? null, lotKey: lot[0]?.id ?? null })),
-    );
-    const room = await store.read((tx) => roomIn(tx, tray));
-    const [taken, surplus] = [photos.slice(0, room), photos.slice(room)];
-    const unreadable = files.filter(({ fingerprint }) => !fingerprint);
-    for (const { file } of [...unreadable, ...surplus]) picker.release(file);
-    if (unreadable.length > 0) onNotice({ kind: 'unreadable', names: unreadable.map(({ name }) => name) });
-    if (surplus.length > 0) onNotice({ kind: 'over_cap', count: surplus.length });
+    const taken = sortPicks(this.parts, tray, files, await store.read((tx) => roomIn(tx, tray)));
     if (taken.length > 0)
       await this.copier.copy(tray, taken, () => store.write((tx) => putInTray(tx, tray, taken)));
     await this.moved();

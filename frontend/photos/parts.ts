@@ -6,6 +6,7 @@ import type { Darkroom, Picker } from '@/platform/pictures.types';
 export type IntakeNotice =
   /** A null name is a shot's. */
   | { kind: 'unreadable'; names: (string | null)[] }
+  | { kind: 'too_large'; names: string[] }
   /** The app was closed, or the disk filled, before these picked files had been copied. */
   | { kind: 'not_copied'; names: (string | null)[] }
   /** The decoder could not start; a browser fetches that for HEIC when it first needs it. */

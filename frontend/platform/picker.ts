@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { readRange } from './fileRange';
 import { fingerprintOf, sampleRange } from './pictureMath';
 import type { PickedFile, Picker } from './pictures.types';
 
@@ -9,25 +10,20 @@ const SCRATCH_FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator'];
 
 async function fingerprint(file: File): Promise<string | undefined> {
   if (!file.size) return undefined;
-  const { start, length } = sampleRange(file.size);
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = start;
-    return fingerprintOf(file.size, await digest(CryptoDigestAlgorithm.SHA256, handle.readBytes(length)));
-  } finally {
-    handle.close();
-  }
+  const sample = readRange(file.uri, sampleRange(file.size));
+  return fingerprintOf(file.size, await digest(CryptoDigestAlgorithm.SHA256, sample));
 }
 
 async function describe(assets: ImagePicker.ImagePickerAsset[]): Promise<PickedFile[]> {
   const picked: PickedFile[] = [];
-  for (const { uri, fileName, exif } of assets) {
+  for (const { uri, fileName, exif, width, height } of assets) {
     const exifTime: unknown = exif?.DateTimeOriginal;
     picked.push({
       file: uri,
       name: fileName ?? Paths.basename(uri),
       exifTime: typeof exifTime === 'string' ? exifTime : undefined,
       fingerprint: await fingerprint(new File(uri)).catch(() => undefined),
+      pixels: width * height,
     });
   }
   return picked;

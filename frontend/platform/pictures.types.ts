@@ -18,6 +18,8 @@ export interface PickedFile {
   exifTime?: string;
   /** Left out for a file that is plainly not a picture. */
   fingerprint?: string;
+  /** Given where decoding too many would kill the app. */
+  pixels?: number;
 }
 
 /** The device's image decoder. */

@@ -18,6 +18,13 @@ function show(notice: IntakeNotice): void {
   switch (notice.kind) {
     case 'unreadable':
       return showToast({ tone: 'error', message: i18n.t('gallery.unreadable', naming(notice.names)) });
+    case 'too_large': {
+      const limit = LIMITS.uploadPixels / 1e6;
+      return showToast({
+        tone: 'error',
+        message: i18n.t('gallery.tooLarge', { ...naming(notice.names), limit }),
+      });
+    }
     case 'not_copied':
       return showToast({ tone: 'error', message: i18n.t('gallery.notCopied', naming(notice.names)) });
     case 'over_cap':

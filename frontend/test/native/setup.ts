@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
+import { resetLens } from './phone/camera';
 import { loadSqlite } from './phone/modules';
 
 jest.mock('expo-sqlite', () => require('./phone/modules').sqlite);
@@ -7,6 +8,10 @@ jest.mock('expo-sqlite/kv-store', () => require('./phone/modules').keyValueStore
 jest.mock('expo-secure-store', () => require('./phone/modules').secureStore);
 jest.mock('expo-network', () => require('./phone/modules').network);
 jest.mock('expo-localization', () => require('./phone/modules').localization);
+jest.mock('expo-camera', () => require('./phone/camera').camera);
+jest.mock('expo-image-picker', () => require('./phone/camera').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./phone/camera').imageManipulator);
+jest.mock('expo-haptics', () => require('./phone/camera').haptics);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
@@ -31,4 +36,5 @@ console.error = (...parts) => {
 };
 
 beforeAll(loadSqlite);
+beforeEach(() => void resetLens());
 afterEach(() => expect(errors.splice(0)).toEqual([]));
