@@ -126,8 +126,9 @@ export function readLotTyping(lot: FormValues, typing: LotTyping): TypingOutcome
   for (const [field, text] of Object.entries(typing)) {
     if (isOneOf(CHOICE_FIELDS, field)) read[field] = text || null;
     if (isOneOf(WORDS_FIELDS, field)) {
-      if (text.trim().length > maxLengthOf(field)) problems[field] = 'too_long';
-      else read[field] = text.trim();
+      const words = field === 'title' ? text.trim().replace(/\s*\n\s*/g, ' ') : text.trim();
+      if (words.length > maxLengthOf(field)) problems[field] = 'too_long';
+      else read[field] = words;
     }
     if (isOneOf(NUMBER_FIELDS, field)) {
       const notation = notationOf(typing, field);

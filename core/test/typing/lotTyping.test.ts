@@ -74,6 +74,14 @@ test('a typed low is checked against the stored high', () => {
   });
 });
 
+test('a pasted title becomes one line, and a description keeps its lines', () => {
+  const text = 'Vase\r\n bleu';
+  expect(readLotTyping(lotWith(), { title: text, description: text }).values).toEqual({
+    title: 'Vase bleu',
+    description: text,
+  });
+});
+
 test('text past its limit is refused, not cut', () => {
   const lot = lotWith();
   expect(readLotTyping(lot, { title: 'a'.repeat(200) }).problems).toEqual({});

@@ -18,6 +18,7 @@ export function DimensionsSection() {
   const weightUnit = useFormValue(({ notation }) => notation.weightUnit);
   return (
     <Section
+      className="grow"
       title={t('lots.sections.dimensions')}
       aside={
         <Segments
@@ -29,12 +30,14 @@ export function DimensionsSection() {
         />
       }
     >
-      <Columns least={96}>
-        {LENGTH_FIELDS.map((field) => (
+      <Columns least={88}>
+        {LENGTH_FIELDS.map((field, place) => (
           <LotField
             key={field}
             field={field}
-            adornment={unit}
+            next={LENGTH_FIELDS[place + 1]}
+            placeholder={unit}
+            accessibilityHint={unit}
             // Inch fractions need a space and a slash, which the decimal pad lacks.
             keyboardType={unit === 'in' ? 'numbers-and-punctuation' : 'decimal-pad'}
             autoCorrect={false}
@@ -42,7 +45,12 @@ export function DimensionsSection() {
         ))}
       </Columns>
       <Columns least={104}>
-        <LotField field="weightKg" adornment={weightUnit} keyboardType="decimal-pad" />
+        <LotField
+          field="weightKg"
+          placeholder={weightUnit}
+          accessibilityHint={weightUnit}
+          keyboardType="decimal-pad"
+        />
         <Labelled label={t('lots.weightUnit')}>
           <Segments
             label={t('lots.weightUnit')}

@@ -46,10 +46,10 @@ export function EstimatePanel() {
   const currencies = [...new Set([...COMMON_CURRENCIES, currency])].map((value) => ({ value, label: value }));
   const amount = { onGreen: true, keyboardType: 'decimal-pad' } as const;
   return (
-    <View className="gap-3 rounded-hero bg-green p-4">
+    <View className="grow gap-3 rounded-hero bg-green p-4">
       <Figure />
       <Columns>
-        <LotField field="estimateLow" {...amount} />
+        <LotField field="estimateLow" next="estimateHigh" {...amount} />
         <LotField field="estimateHigh" {...amount} />
       </Columns>
       <Columns>

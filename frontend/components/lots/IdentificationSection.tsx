@@ -23,6 +23,7 @@ export function IdentificationSection({ lot, hasPhotos }: { lot: Lot; hasPhotos:
 
   return (
     <Section
+      className="grow"
       title={t('lots.sections.identification')}
       aside={
         hasPhotos && (
@@ -39,7 +40,7 @@ export function IdentificationSection({ lot, hasPhotos }: { lot: Lot; hasPhotos:
       {hasPhotos && (aiState === 'pending' || aiState === 'failed') && (
         <DraftProgress failed={aiState === 'failed'} />
       )}
-      <LotField field="title" />
+      <LotField field="title" multiline short blurOnSubmit returnKeyType="done" />
       <Alternatives readings={alternatives} />
       <LotChoice field="category" options={[{ value: '', label: t('lots.noCategory') }, ...categories]} />
       <LotField field="description" multiline />

@@ -15,6 +15,7 @@ import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useWrite } from '@/hooks/useWrite';
 import { useLotKeys } from '@/platform/lotKeys';
 import { showToast } from '@/store/notices';
+import { Panels } from './form/Columns';
 import { useLotForm } from './form/formContext';
 import { IdentificationSection } from './IdentificationSection';
 import { LotNotices } from './LotNotices';
@@ -78,6 +79,7 @@ export function LotPage({
   return (
     <Page
       compact
+      width={pane ? 'desk' : 'page'}
       ornament={false}
       back={!pane && onClose}
       title={t('lots.title', { number: lot.lotNumber })}
@@ -106,8 +108,10 @@ export function LotPage({
         }
       >
         <LotNotices lot={lot} />
-        <LotPhotos lot={lot} photos={photos} />
-        <IdentificationSection lot={lot} hasPhotos={photos.length > 0} />
+        <Panels>
+          <LotPhotos lot={lot} photos={photos} />
+          <IdentificationSection lot={lot} hasPhotos={photos.length > 0} />
+        </Panels>
         <LotSections photoCount={photos.length} />
         <Button look="dangerLink" icon={Trash} label={t('lots.delete')} onPress={remove} />
         {hasKeys && pane && (

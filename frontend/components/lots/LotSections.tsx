@@ -1,11 +1,12 @@
 import { CONDITION_LABELS, CONDITIONS } from '@art-inventory/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { useLocale } from '@/hooks/usePreferences';
 import { DimensionsSection } from './DimensionsSection';
 import { EstimatePanel } from './EstimatePanel';
-import { Columns } from './form/Columns';
+import { Columns, Panels } from './form/Columns';
 import { LotChoice } from './form/LotChoice';
 import { LotField } from './form/LotField';
 import { SuggestingField } from './form/SuggestingField';
@@ -18,28 +19,32 @@ export const LotSections = memo(function LotSections({ photoCount }: { photoCoun
   const grades = CONDITIONS.map((value) => ({ value, label: CONDITION_LABELS[value][locale] }));
   return (
     <>
-      <EstimatePanel />
-      <DimensionsSection />
-      <Section title={t('lots.sections.condition')}>
-        <LotChoice field="condition" options={[{ value: '', label: t('lots.noCondition') }, ...grades]} />
-        <LotField field="conditionNotes" multiline />
-      </Section>
-      <Section title={t('lots.sections.details')}>
-        <Columns>
+      <Panels>
+        <EstimatePanel />
+        <DimensionsSection />
+      </Panels>
+      <Panels>
+        <View className="grow gap-4">
+          <Section title={t('lots.sections.condition')}>
+            <LotChoice field="condition" options={[{ value: '', label: t('lots.noCondition') }, ...grades]} />
+            <LotField field="conditionNotes" multiline short />
+          </Section>
+          <Section title={t('lots.sections.inventory')} className="grow">
+            <Columns>
+              <SuggestingField field="room" />
+              <LotField field="quantity" keyboardType="number-pad" selectTextOnFocus />
+            </Columns>
+            <StatusChoice photoCount={photoCount} />
+          </Section>
+        </View>
+        <Section title={t('lots.sections.details')} className="grow">
           <LotField field="maker" autoCapitalize="words" autoCorrect={false} />
           <LotField field="period" />
-        </Columns>
-        <SuggestingField field="materials" />
-        <LotField field="marks" multiline autoCorrect={false} />
-        <LotField field="provenance" multiline />
-      </Section>
-      <Section title={t('lots.sections.inventory')}>
-        <Columns>
-          <SuggestingField field="room" />
-          <LotField field="quantity" keyboardType="number-pad" selectTextOnFocus />
-        </Columns>
-        <StatusChoice photoCount={photoCount} />
-      </Section>
+          <SuggestingField field="materials" />
+          <LotField field="marks" multiline short autoCorrect={false} />
+          <LotField field="provenance" multiline short />
+        </Section>
+      </Panels>
     </>
   );
 });

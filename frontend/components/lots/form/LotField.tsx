@@ -6,9 +6,11 @@ import { useFormValue, useLotForm } from './formContext';
 
 export interface LotFieldProps extends Omit<FieldProps, 'label'> {
   field: WordsField | NumberField;
+  /** Where the return key leads. */
+  next?: NumberField;
 }
 
-export function LotField({ field, ...props }: LotFieldProps) {
+export function LotField({ field, next, ...props }: LotFieldProps) {
   const { t } = useTranslation();
   const form = useLotForm();
   const text = useFormValue(() => form.textOf(field));
@@ -30,6 +32,11 @@ export function LotField({ field, ...props }: LotFieldProps) {
       onChangeText={(typed) => form.type(field, typed)}
       onFocus={() => form.enter(field)}
       autoComplete="off"
+      {...(next && {
+        returnKeyType: 'next',
+        blurOnSubmit: false,
+        onSubmitEditing: () => form.inputs.get(next)?.focus(),
+      })}
       {...props}
     />
   );

@@ -13,6 +13,7 @@ import { Callout } from '@/components/ui/Callout';
 import { IconButton } from '@/components/ui/IconButton';
 import { Type } from '@/components/ui/Type';
 import type { LotPhoto } from '@/database/queries/lots';
+import { useIsDesk } from '@/hooks/useIsDesk';
 import { showToast } from '@/store/notices';
 import { PhotoCarousel } from './PhotoCarousel';
 import { PhotoMenu } from './PhotoMenu';
@@ -20,8 +21,8 @@ import { PhotoStrip } from './PhotoStrip';
 import { PhotoViewer } from './PhotoViewer';
 
 const max = LIMITS.photosPerLot;
-/** Leaves the drafted title in view under the photo. */
-const SHARE_OF_WINDOW = 0.28;
+/** Of the window's height. On a phone, the whole draft stays in view under the photo. */
+const SHARES = { phone: 0.28, desk: 0.44 };
 
 function PhotoBadges({ photo: { isCover, uploadState } }: { photo: LotPhoto }) {
   const { t } = useTranslation();
@@ -42,7 +43,8 @@ function PhotoBadges({ photo: { isCover, uploadState } }: { photo: LotPhoto }) {
 export function LotPhotos({ lot, photos }: { lot: Lot; photos: LotPhoto[] }) {
   const { t } = useTranslation();
   const gallery = useGallery({ kind: 'lot', ownerId: lot.id });
-  const height = Math.max(160, Math.round(useWindowDimensions().height * SHARE_OF_WINDOW));
+  const share = SHARES[useIsDesk() ? 'desk' : 'phone'];
+  const height = Math.max(160, Math.round(useWindowDimensions().height * share));
   // The shown photo is followed through a reordering; once it has gone, its place is.
   const [shown, setShown] = useState(() => photos.find(({ isCover }) => isCover));
   const [enlarged, setEnlarged] = useState(false);

@@ -31,6 +31,7 @@ export function PhotoCarousel({ photos, index, height, onIndexChange, onTap }: P
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
       <View
+        testID="photo-frame"
         collapsable={false}
         style={{ height }}
         onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width))}

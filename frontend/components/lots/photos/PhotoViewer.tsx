@@ -29,7 +29,7 @@ export function PhotoViewer({ photos, startAt, onClose }: PhotoViewerProps) {
   const close = () => onClose(index);
 
   return (
-    <Modal aria-label={position} statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
+    <Modal visible aria-label={position} statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
       {/* On Android a modal is another window, which gestures reach only through a root of its own. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
         <View testID="photo-viewer" className="flex-1 bg-ink">
