@@ -13,7 +13,8 @@ import { chosenFrom, npm, ROOT, say } from './lib/run.js';
 ensureInstalled();
 (await import('tsx/esm/api')).register();
 const { EXPORT_FORMATS } = await import('@art-inventory/core');
-const { catalogueFirstLot, drawnVase } = await import('../backend/test/support/firstLot.ts');
+const { drawnVase } = await import('../e2e/support/pictures.ts');
+const { catalogueFirstLot } = await import('../backend/test/support/firstLot.ts');
 const { runProgram, serveProgram } = await import('../backend/test/support/program.ts');
 const { modelMissing } = await import('../backend/test/drafting/realModel.ts');
 

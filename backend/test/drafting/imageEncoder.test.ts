@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { MODEL_SIDE } from '../../src/vision/contract';
 import { openImageEncoder } from '../../src/vision/model/imageEncoder';
 import { ROTATION_BLOCK, rotationMatrix, toInt8 } from '../../src/vision/model/int8';
-import { drawnVase } from '../support/firstLot';
+import { drawnVase } from '../../../e2e/support/pictures';
 import { modelMissing } from './realModel';
 
 const dot = (a, b) => a.reduce((sum, value, index) => sum + value * b[index], 0);

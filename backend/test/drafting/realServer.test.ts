@@ -5,9 +5,10 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { drawnVase } from '../../../e2e/support/pictures';
 import { defaultModelFolder } from '../../src/vision/model/folder';
 import { createSite } from '../support';
-import { catalogueFirstLot, drawnVase } from '../support/firstLot';
+import { catalogueFirstLot } from '../support/firstLot';
 import { runProgram, serveProgram } from '../support/program';
 import { modelMissing } from './realModel';
 
