@@ -9,7 +9,7 @@ const downwardsOnly = Object.entries(LAYERS).flatMap(([root, layers]) =>
     name: `${root}/${layer} imports no layer above it`,
     from: { path: `^${root}/(${layer})/` },
     // A download that the platform makes itself fails with the API's own error.
-    to: { path: `^${root}/(${layers.slice(0, index + 1).join('|')})/`, pathNot: '^frontend/api/failure.ts,
+    to: { path: `^${root}/(${layers.slice(0, index + 1).join('|')})/`, pathNot: '^frontend/api/failure.ts$' },
   })),
 );
 
@@ -50,65 +50,11 @@ const rules = [
     from: {},
     to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
   },
-  { name: 'every import resolves', from: {}, to: { couldNotResolve: true, pathNot: '^(expo|nativewind)/types$' } },
-];
-
-module.exports = {
-  forbidden: rules.map((rule) => ({ ...rule, severity: 'error' })),
-  options: {
-    doNotFollow: { path: ['node_modules', '/test/'] },
-    exclude: { path: '^frontend/(dist|\\.expo|android|ios)/' },
-    tsConfig: { fileName: 'tsconfig.json' },
-    tsPreCompilationDeps: true,
-    enhancedResolveOptions: {
-      exportsFields: ['exports'],
-      conditionNames: ['import', 'require', 'node', 'default'],
-      mainFields: ['main', 'module', 'types'],
-    },
-  },
-};
- },
-  })),
-);
-
-const packages = (names) => `(^|/)node_modules/(${names})/`;
-
-const rules = [
-  ...downwardsOnly,
   {
-    name: 'core needs nothing but zod',
-    from: { path: '^core/src/' },
-    to: { pathNot: ['^core/src/', packages('zod')] },
-  },
-  { name: 'the app does not import the server', from: { path: '^frontend/' }, to: { path: '^backend/' } },
-  { name: 'the server does not import the app', from: { path: '^backend/' }, to: { path: '^frontend/' } },
-  { name: 'no source imports a test', from: {}, to: { path: '^(core|backend|frontend)/test/|^e2e/' } },
-  {
-    name: 'background work knows no React',
-    from: { path: '^frontend/(sync|photos|drafts|exports|database|api)/' },
-    to: { path: packages('react|react-native|react-redux|expo-router') },
-  },
-  {
-    name: 'the kit knows no records',
-    from: { path: '^frontend/components/ui/' },
-    to: { path: '^core/|^frontend/(database|sync|photos|drafts|exports)/|^frontend/components/(?!ui/)' },
-  },
-  {
-    name: 'controllers do not query the database',
-    from: { path: '^backend/src/(routes|controllers)/' },
-    to: { path: ['^backend/src/(models|database)/', packages('drizzle-orm|pg')] },
-  },
-  {
-    name: 'vision, writers and storage know neither HTTP serving nor the database',
-    from: { path: '^backend/src/(vision|writers|storage)/' },
-    to: { path: ['^backend/src/(models|database|middleware)/', packages('express|drizzle-orm|pg')] },
-  },
-  {
-    name: 'no cycles at run time',
+    name: 'every import resolves',
     from: {},
-    to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    to: { couldNotResolve: true, pathNot: '^(expo|nativewind)/types$' },
   },
-  { name: 'every import resolves', from: {}, to: { couldNotResolve: true, pathNot: '^(expo|nativewind)/types$' } },
 ];
 
 module.exports = {
