@@ -109,7 +109,11 @@ const STEPS = {
   repeatRequest: [1, ({ device }) => syncThrough(device, (send) => send().then(send))],
   delayRequest: [
     1,
-    ({ device, diary }) => syncThrough(device, (send) => (diary.inTransit.push(send), lost())),
+    ({ device, diary }) =>
+      syncThrough(
+        device,
+        (_send, name, { body }) => (diary.inTransit.push(() => device.api.call(name, { body })), lost()),
+      ),
   ],
   deliverLateRequest: [1, ({ diary }) => diary.inTransit.shift()?.()],
   editDuringSync: [
