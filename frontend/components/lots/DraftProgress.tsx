@@ -46,7 +46,7 @@ export function DraftProgress({ failed }: { failed: boolean }) {
   const { drafts } = useWorkspace();
   const { id } = useLotForm().lot;
   const { retry } = useRedraft();
-  const online = useAppState(({ sync }) => sync.online);
+  const online = useAppState(({ sync }) => sync.online && sync.reachable);
   const stage = useSyncExternalStore(drafts.subscribe, () => drafts.stageOf(id));
 
   if (failed) {

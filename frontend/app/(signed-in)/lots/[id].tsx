@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { LotEditor } from '@/components/lots/LotEditor';
 import { readRecord } from '@/database/records';
 import { useIsDesk } from '@/hooks/useIsDesk';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { goBack } from '@/utils/goBack';
 
@@ -12,7 +13,8 @@ export default function LotScreen() {
   const { id, review, from } = useLocalSearchParams<{ id: string; review?: string; from?: string }>();
   const inventoryId = useLiveQuery(async (tx) => (await readRecord(tx, 'lot', id))?.inventoryId, [id]);
   const overCamera = from === 'camera';
-  const besideList = useIsDesk() && !overCamera;
+  const onScreen = useIsOnScreen();
+  const besideList = useIsDesk() && onScreen && !overCamera;
 
   useEffect(() => {
     if (besideList && inventoryId) toInventory({ id: inventoryId, lot: id, review });

@@ -45,6 +45,10 @@ export function PhotoCarousel({ photos, index, height, onIndexChange, onTap }: P
             data={photos}
             defaultIndex={index}
             loop={false}
+            // The default mode springs back from any drag that ends at rest, however far it went.
+            snapMode="nearest"
+            snapMomentum={0.2}
+            overscrollEnabled={false}
             renderWindowSize={3}
             style={{ width, height }}
             onConfigurePanGesture={leaveScrollingAlone}

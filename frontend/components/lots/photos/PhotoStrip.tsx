@@ -1,12 +1,16 @@
 import { LIMITS } from '@art-inventory/core';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { PhotoImage } from '@/components/capture/PhotoImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import type { LotPhoto } from '@/database/queries/lots';
+
+/** A thumbnail with its outline and the gap after it. */
+const THUMBNAIL_PITCH = 56;
 
 interface PhotoStripProps {
   photos: LotPhoto[];
@@ -20,6 +24,10 @@ interface PhotoStripProps {
 
 export function PhotoStrip({ photos, index, onIndexChange, onCamera, onGallery, adding }: PhotoStripProps) {
   const { t } = useTranslation();
+  const strip = useRef<ScrollView>(null);
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, index - 1) * THUMBNAIL_PITCH });
+  }, [index]);
   const outline = (position: number) => {
     if (position === index) return 'border-green';
     return position < LIMITS.photosPerLot ? 'border-transparent' : 'border-warning';
@@ -27,6 +35,7 @@ export function PhotoStrip({ photos, index, onIndexChange, onCamera, onGallery, 
   return (
     <View className="flex-row items-center gap-2">
       <ScrollView
+        ref={strip}
         horizontal
         showsHorizontalScrollIndicator={false}
         className="flex-1"
