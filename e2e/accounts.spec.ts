@@ -103,6 +103,7 @@ test('an admin invites, promotes, resets and removes a colleague', async ({ newD
 
   await invite(`revoked.${member.email}`);
   await theirs.goto(await takeLink());
+  await expect(button(theirs, 'Join')).toBeVisible();
   await button(page, `Revoke the invitation of revoked.${member.email}`).click();
   await button(page, 'Revoke').click();
   await expect(page.getByText('Open invitations')).toBeHidden();
@@ -196,4 +197,18 @@ test('the app starts cold with the server gone, fonts and photos included', asyn
   await button(device.page, 'Take photo').click();
   await button(device.page, 'Done').click();
   await expect(device.page.getByRole('heading', { name: 'Lot 2' })).toBeVisible();
+});
+
+test('the keyboard reaches every setting, and nothing of the hidden tab', async ({ page, member }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Inches' }).press('Space');
+  await expect.poll(async () => (await member.call('me')).defaultUnit).toBe('in');
+  const reached = [];
+  for (let step = 0; step < 14; step += 1) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toEqual(expect.arrayContaining(['Default currency: EUR', 'English', 'Capture']));
+  expect(reached).not.toContain('New inventory');
 });

@@ -44,7 +44,7 @@ export const members = bilingual({
     inviteTitle: 'Inviter un collaborateur',
     inviteHint: 'Vous obtenez un code et un lien à transmettre. Aucun e-mail n’est envoyé.',
     role: 'Rôle',
-    create: 'Créer l’invitation',
+    create: 'Créer le code',
     you: '{{name}} (vous)',
     invitations: 'Invitations en cours',
     expires: 'Expire le {{date}}',

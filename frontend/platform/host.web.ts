@@ -20,6 +20,13 @@ function holdLock(onWaiting: () => void): Promise<void> {
   });
 }
 
+// Pasting a second invitation link changes only the fragment, which the router does not follow.
+addEventListener('hashchange', ({ newURL }) => {
+  if (!newURL.includes('#code=')) return;
+  history.replaceState(null, '', newURL);
+  location.reload();
+});
+
 export const host: Host = {
   isBrowser: true,
   // A built web app is served by its own server; only Expo's development server is apart from it.

@@ -32,6 +32,8 @@ export function IssuedCodeDialog({ issued, onClose }: { issued: Issued; onClose:
   const copyable = (label: string, action: string, text: string) => (
     <Field
       readOnly
+      multiline
+      short
       selectTextOnFocus
       label={label}
       value={text}

@@ -40,29 +40,28 @@ export function ActionMenu({ label, title = label, actions, trigger }: ActionMen
           {actions
             .filter((action) => action !== false)
             .map(({ label: name, icon, onPress, hint, disabled, destructive }) => (
-              <Tap
-                key={name}
-                aria-label={name}
-                accessibilityHint={hint}
-                disabled={disabled}
-                onPress={() => {
-                  setOpen(false);
-                  afterModal(onPress);
-                }}
-                className="flex-row items-center gap-3 py-1.5"
-              >
-                <IconDisc icon={icon} tint={destructive ? 'danger' : 'greenTint'} />
-                <View className="flex-1">
-                  <Type variant="large" tone={destructive ? 'danger' : 'ink'}>
+              <View key={name}>
+                <Tap
+                  aria-label={name}
+                  accessibilityHint={hint}
+                  disabled={disabled}
+                  onPress={() => {
+                    setOpen(false);
+                    afterModal(onPress);
+                  }}
+                  className="flex-row items-center gap-3 py-1.5"
+                >
+                  <IconDisc icon={icon} tint={destructive ? 'danger' : 'greenTint'} />
+                  <Type variant="large" tone={destructive ? 'danger' : 'ink'} className="flex-1">
                     {name}
                   </Type>
-                  {hint ? (
-                    <Type variant="meta" tone={disabled ? 'ink' : 'muted'}>
-                      {hint}
-                    </Type>
-                  ) : null}
-                </View>
-              </Tap>
+                </Tap>
+                {hint ? (
+                  <Type variant="meta" tone="muted" className="-mt-3 pb-2 pl-[52px]">
+                    {hint}
+                  </Type>
+                ) : null}
+              </View>
             ))}
         </View>
       </Dialog>

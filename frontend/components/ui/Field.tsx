@@ -19,11 +19,12 @@ export function Field(props: FieldProps) {
   const { label, mark, error, warning, hint, onGreen, className, adornment, suggestions, short, ...input } =
     props;
   const [focused, setFocused] = useState(false);
+  const ring = focused ? 'web:outline web:outline-1 web:outline-green' : '';
   const restingOutline = focused ? 'border-green' : 'border-field-outline';
   return (
     <Labelled {...{ label, mark, error, warning, hint, onGreen, className }}>
       <View
-        className={`flex-row items-center rounded-card border bg-page ${error ? 'border-danger' : restingOutline}`}
+        className={`flex-row items-center rounded-card border bg-page ${error ? 'border-danger' : restingOutline} ${ring}`}
       >
         <TextInput
           aria-label={label}
@@ -40,7 +41,7 @@ export function Field(props: FieldProps) {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          className={`w-0 grow rounded-card px-3 font-regular text-[16px] text-ink web:outline-green ${
+          className={`w-0 grow rounded-card px-3 font-regular text-[16px] text-ink web:outline-none ${
             input.multiline ? 'py-3 web:[field-sizing:content]' : 'py-0'
           } ${input.multiline && !short ? 'min-h-24' : 'min-h-[46px]'}`}
         />

@@ -13,12 +13,12 @@ function frame(left: number, top: number, right: number, bottom: number, mouldin
 export function FramesOrnament() {
   return (
     <View aria-hidden pointerEvents="none" className="absolute right-0 top-0">
-      <Svg width={180} height={96} viewBox="0 0 180 96">
-        <G fill={palette.page} stroke={palette.gold} strokeWidth={0.8} strokeOpacity={0.55}>
-          <Path d={frame(54, -24, 190, 58, 8)} />
-          <Ellipse cx={40} cy={36} rx={24} ry={30} />
-          <Ellipse cx={40} cy={36} rx={19} ry={25} />
-          <Path d={frame(140, 50, 200, 92, 5)} />
+      <Svg width={164} height={96} viewBox="0 0 164 96">
+        <G fill={palette.page} stroke={palette.gold} strokeWidth={0.8} strokeOpacity={0.6}>
+          <Ellipse cx={34} cy={52} rx={19} ry={24} />
+          <Ellipse cx={34} cy={52} rx={15} ry={20} />
+          <Path d={frame(46, 10, 106, 84, 7)} />
+          <Path d={frame(94, 44, 148, 84, 5)} />
         </G>
       </Svg>
     </View>

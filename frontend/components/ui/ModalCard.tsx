@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/constants/tokens';
 import { useIsDesk } from '@/hooks/useIsDesk';
@@ -35,6 +35,8 @@ export function ModalCard(props: ModalCardProps & { overlay?: ReactNode }) {
       visible={open}
       aria-label={title}
       transparent
+      // On iOS a fade would hold up whatever is presented next.
+      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
@@ -44,8 +46,9 @@ export function ModalCard(props: ModalCardProps & { overlay?: ReactNode }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
-          className="absolute inset-0 cursor-default bg-scrim"
+          // A stray tap beside a form must not throw away what was typed.
+          onPress={children && !fromBottom ? undefined : onClose}
+          className="absolute inset-0 web:cursor-default bg-scrim"
         />
         <View
           pointerEvents="box-none"
