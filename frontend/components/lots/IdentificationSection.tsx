@@ -15,6 +15,7 @@ export function IdentificationSection({ lot, hasPhotos }: { lot: Lot; hasPhotos:
   const locale = useLocale();
   const { regenerate } = useRedraft();
   const { aiState, alternatives } = lot;
+  const failed = aiState === 'failed' && !(lot.title && lot.category);
   const sortKey = (category: Category) =>
     category === 'other' ? '~' : fold(CATEGORY_LABELS[category][locale]);
   const categories = [...CATEGORIES]
@@ -37,9 +38,7 @@ export function IdentificationSection({ lot, hasPhotos }: { lot: Lot; hasPhotos:
         )
       }
     >
-      {hasPhotos && (aiState === 'pending' || aiState === 'failed') && (
-        <DraftProgress failed={aiState === 'failed'} />
-      )}
+      {hasPhotos && (aiState === 'pending' || failed) && <DraftProgress failed={failed} />}
       <LotField field="title" multiline short blurOnSubmit returnKeyType="done" />
       <Alternatives readings={alternatives} />
       <LotChoice field="category" options={[{ value: '', label: t('lots.noCategory') }, ...categories]} />

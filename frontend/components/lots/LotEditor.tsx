@@ -12,12 +12,12 @@ interface LotEditorProps extends LotNavigation {
   lotId: string;
 }
 
-function OneLot({ lotId, ...navigation }: LotEditorProps) {
+export function LotEditor({ lotId, ...navigation }: LotEditorProps) {
   const { t } = useTranslation();
-  const { form, open } = useOpenLot(lotId);
+  const open = useOpenLot(lotId);
   if (open) {
     return (
-      <LotFormContext value={form}>
+      <LotFormContext key={open.lot.id} value={open.form}>
         <LotPage open={open} {...navigation} />
       </LotFormContext>
     );
@@ -33,8 +33,4 @@ function OneLot({ lotId, ...navigation }: LotEditorProps) {
       )}
     </Page>
   );
-}
-
-export function LotEditor(props: LotEditorProps) {
-  return <OneLot key={props.lotId} {...props} />;
 }

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormBody } from '@/components/ui/FormBody';
@@ -47,6 +47,8 @@ export function LotPage({
   const { t } = useTranslation();
   const form = useLotForm();
   const write = useWrite();
+  // The photo and the draft are drawn first: they are all that a review looks at.
+  const drawsRest = useDeferredValue(true, false);
   const finish = useOnce(onFinish);
   const stepTo = (id: string | null) => void (id && onNavigate(id));
 
@@ -112,8 +114,12 @@ export function LotPage({
           <LotPhotos lot={lot} photos={photos} />
           <IdentificationSection lot={lot} hasPhotos={photos.length > 0} />
         </Panels>
-        <LotSections photoCount={photos.length} />
-        <Button look="dangerLink" icon={Trash} label={t('lots.delete')} onPress={remove} />
+        {drawsRest && (
+          <>
+            <LotSections photoCount={photos.length} />
+            <Button look="dangerLink" icon={Trash} label={t('lots.delete')} onPress={remove} />
+          </>
+        )}
         {hasKeys && pane && (
           <Type variant="meta" tone="muted" className="text-center">
             {t('lots.keys', { action: mainLabel })}

@@ -11,13 +11,18 @@ import { i18n } from '@/locales/i18n';
 import { showToast } from '@/store/notices';
 import { LotForm } from './form/LotForm';
 
-/** A lot and its form, which is saved however the screen is left. `open` is null for a deleted lot. */
+/**
+ * A lot and its form, which is saved however the screen is left; null for a deleted lot.
+ * After a step, the previous lot stays until the next is read, so that the page does not blink.
+ */
 export function useOpenLot(lotId: string) {
   const { drafts } = useWorkspace();
   const { locale, defaultUnit } = usePreferences();
   const write = useWrite();
   const onScreen = useIsOnScreen();
-  const [form] = useState(() => new LotForm(lotId, write, { locale, unit: defaultUnit }));
+  const newForm = () => new LotForm(lotId, write, { locale, unit: defaultUnit });
+  const [form, setForm] = useState(newForm);
+  if (form.lot.id !== lotId) setForm(newForm());
 
   useEffect(() => form.setLocale(locale), [form, locale]);
 
@@ -34,17 +39,16 @@ export function useOpenLot(lotId: string) {
     };
   }, [drafts, form, lotId, onScreen]);
 
-  const open = useLiveQuery(
+  return useLiveQuery(
     async (tx) => {
       const detail = await readLot(tx, lotId);
       const inventory = detail && (await readInventory(tx, detail.lot.inventoryId));
       if (!inventory) return null;
       await form.follow(tx, detail.lot);
-      return { ...detail, inventory, neighbours: await neighboursOf(tx, detail.lot) };
+      return { ...detail, form, inventory, neighbours: await neighboursOf(tx, detail.lot) };
     },
     [form, lotId],
   );
-  return { form, open };
 }
 
-export type OpenLot = NonNullable<ReturnType<typeof useOpenLot>['open']>;
+export type OpenLot = NonNullable<ReturnType<typeof useOpenLot>>;

@@ -1,5 +1,6 @@
 import { LIMITS, type Lot } from '@art-inventory/core';
 import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Images from 'lucide-react-native/icons/images';
 import Maximize from 'lucide-react-native/icons/maximize';
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useGallery } from '@/components/capture/useGallery';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { IconButton } from '@/components/ui/IconButton';
 import { Type } from '@/components/ui/Type';
@@ -55,48 +57,59 @@ export function LotPhotos({ lot, photos }: { lot: Lot; photos: LotPhoto[] }) {
   const ifRoom = (add: () => void) => () =>
     photos.length < max ? add() : showToast({ message: t('lotPhotos.full', { max }) });
 
+  const openCamera = ifRoom(() => router.push(`/inventories/${lot.inventoryId}/capture?lot=${lot.id}`));
+
+  if (!photo) {
+    return (
+      <View className="grow justify-center gap-3 rounded-photo bg-filled p-4">
+        <Type tone="muted" className="text-center">
+          {t('lotPhotos.none')}
+        </Type>
+        <Button look="outline" icon={Camera} label={t('lotPhotos.camera')} onPress={openCamera} />
+        <Button
+          look="outline"
+          icon={Images}
+          label={t('lotPhotos.gallery')}
+          busy={gallery.busy}
+          onPress={gallery.pick}
+        />
+      </View>
+    );
+  }
   return (
     <View className="gap-2">
-      {photo ? (
-        <View className="overflow-hidden rounded-photo bg-filled">
-          <PhotoCarousel
-            photos={photos}
-            index={index}
-            height={height}
-            onIndexChange={show}
-            onTap={() => setEnlarged(true)}
+      <View className="overflow-hidden rounded-photo bg-filled">
+        <PhotoCarousel
+          photos={photos}
+          index={index}
+          height={height}
+          onIndexChange={show}
+          onTap={() => setEnlarged(true)}
+        />
+        <PhotoBadges photo={photo} />
+        <View className="absolute right-2 top-2">
+          <PhotoMenu lot={lot} photos={photos} photo={photo} />
+        </View>
+        <View className="absolute bottom-2 right-2">
+          <IconButton
+            icon={Maximize}
+            size={18}
+            label={t('lotPhotos.enlarge', { number: index + 1 })}
+            onPress={() => setEnlarged(true)}
+            className="border border-outline bg-page"
           />
-          <PhotoBadges photo={photo} />
-          <View className="absolute right-2 top-2">
-            <PhotoMenu lot={lot} photos={photos} photo={photo} />
-          </View>
-          <View className="absolute bottom-2 right-2">
-            <IconButton
-              icon={Maximize}
-              size={18}
-              label={t('lotPhotos.enlarge', { number: index + 1 })}
-              onPress={() => setEnlarged(true)}
-              className="border border-outline bg-page"
-            />
-          </View>
-          {photos.length > 1 && (
-            <View pointerEvents="none" className="absolute bottom-2 left-2">
-              <Badge tint="green" label={`${index + 1} / ${photos.length}`} />
-            </View>
-          )}
         </View>
-      ) : (
-        <View className="rounded-photo bg-filled p-8">
-          <Type tone="muted" className="text-center">
-            {t('lotPhotos.none')}
-          </Type>
-        </View>
-      )}
+        {photos.length > 1 && (
+          <View pointerEvents="none" className="absolute bottom-2 left-2">
+            <Badge tint="green" label={`${index + 1} / ${photos.length}`} />
+          </View>
+        )}
+      </View>
       <PhotoStrip
         photos={photos}
         index={index}
         onIndexChange={show}
-        onCamera={ifRoom(() => router.push(`/inventories/${lot.inventoryId}/capture?lot=${lot.id}`))}
+        onCamera={openCamera}
         onGallery={ifRoom(gallery.pick)}
         adding={gallery.busy}
       />
@@ -107,7 +120,7 @@ export function LotPhotos({ lot, photos }: { lot: Lot; photos: LotPhoto[] }) {
           message={t('lotPhotos.beyond', { total: photos.length, max })}
         />
       )}
-      {enlarged && photo && (
+      {enlarged && (
         <PhotoViewer
           photos={photos}
           startAt={index}
