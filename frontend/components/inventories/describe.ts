@@ -15,8 +15,10 @@ export function formatAmounts({ amounts }: Totals, locale: Locale): string[] {
   );
 }
 
-/** "Sale · 2025-14 · Dupont": the type, then what it is tied to, its own kind of tie first. */
-export function describeTies({ type, clientName, saleRef, location }: Inventory, locale: Locale): string {
+/** The type, then what the inventory is tied to, its own kind of tie first: Sale, 2025-14, Dupont. */
+export function tiesOf({ type, clientName, saleRef, location }: Inventory, locale: Locale): string[] {
   const { [type]: own, ...others } = { client: clientName, sale: saleRef, location };
-  return dotted(INVENTORY_TYPE_LABELS[type][locale], own, ...Object.values<string | null>(others));
+  return [INVENTORY_TYPE_LABELS[type][locale], own, ...Object.values<string | null>(others)].filter(
+    (tie) => tie !== null,
+  );
 }

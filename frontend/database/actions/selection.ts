@@ -5,7 +5,7 @@ import { readRecords } from '../records';
 import type { Tx } from '../tx';
 import { personsFields } from './drafts';
 import { createInventory } from './inventories';
-import { deleteLots, editLots, moveLots, restoreLots } from './lots';
+import { deleteLots, editLots, moveLots, restoreLots, returnLots } from './lots';
 import { mergeLots, unmergeLots } from './photos';
 import type { StrandedLots } from '../queries/inventories';
 
@@ -52,18 +52,11 @@ async function flagStickers(tx: Tx, before: Lot[]): Promise<void> {
   await applyEdits(tx, edits);
 }
 
-export async function transferLots(
-  tx: Tx,
-  ids: string[],
-  { from, to }: { from: string; to: string },
-): Promise<Undo> {
+export async function transferLots(tx: Tx, ids: string[], inventoryId: string): Promise<Undo> {
   const before = await readRecords(tx, 'lot', ids);
-  await moveLots(tx, ids, to);
+  await moveLots(tx, ids, inventoryId);
   await flagStickers(tx, before);
-  return async (later) => {
-    await moveLots(later, ids, from);
-    await flagStickers(later, before);
-  };
+  return (later) => returnLots(later, before);
 }
 
 /** Gives the lots a new inventory with the deleted one's details. They keep their numbers. */

@@ -20,12 +20,17 @@ export interface InventorySummary {
   /** Of the inventory or any of its lots. */
   updatedAt: number;
   pending: Pending;
+  /** The photo of its first lot that has one. */
+  coverId: string | null;
 }
 
 /** The latest worked on first. */
 export async function summariseInventories(tx: Tx): Promise<InventorySummary[]> {
-  const rows = await tx.all<TallyRow & { id: string; updatedAt: number }>(
-    `SELECT inventory_id AS id, max(updated_at) AS updatedAt, ${TALLY} FROM lot_index GROUP BY inventory_id, currency`,
+  const rows = await tx.all<TallyRow & Pick<InventorySummary, 'updatedAt' | 'coverId'> & { id: string }>(
+    `SELECT inventory_id AS id, max(updated_at) AS updatedAt, ${TALLY},
+       (SELECT cover_id FROM lot_index WHERE inventory_id = lots.inventory_id AND cover_id IS NOT NULL
+        ORDER BY lot_number LIMIT 1) AS coverId
+     FROM lot_index AS lots GROUP BY inventory_id, currency`,
   );
   const talliesOf = groupBy(rows, ({ id }) => id);
   const pending = await pendingByInventory(tx);
@@ -33,7 +38,14 @@ export async function summariseInventories(tx: Tx): Promise<InventorySummary[]> 
     .map((inventory) => {
       const tallies = talliesOf.get(inventory.id) ?? [];
       const updatedAt = Math.max(inventory.updatedAt, ...tallies.map((tally) => tally.updatedAt));
-      return { inventory, tallies, updatedAt, pending: pending.get(inventory.id) ?? NOTHING_PENDING };
+      const coverId = tallies[0]?.coverId ?? null;
+      return {
+        inventory,
+        tallies,
+        updatedAt,
+        coverId,
+        pending: pending.get(inventory.id) ?? NOTHING_PENDING,
+      };
     })
     .sort((a, b) => b.updatedAt - a.updatedAt);
 }

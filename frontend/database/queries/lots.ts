@@ -147,3 +147,15 @@ export function stillIn(tx: Tx, inventoryId: string, ids: string[]) {
     inventoryId,
   );
 }
+
+/** The last lot that this user made here since `mark`, a v7 id: ids sort by the time they were made. */
+export async function ownLotSince(tx: Tx, inventoryId: string, mark: string): Promise<string | undefined> {
+  const [row] = await tx.all<{ id: string }>(
+    `SELECT id FROM lot_index JOIN records USING (id)
+     WHERE id > ? AND +inventory_id = ? AND ${BODY} ->> 'ownerId' = ? ORDER BY id DESC LIMIT 1`,
+    mark,
+    inventoryId,
+    tx.userId,
+  );
+  return row?.id;
+}

@@ -100,16 +100,16 @@ describe('undoing', () => {
     for (const id of ids) expect(await paul.photosOf(id)).toHaveLength(2);
   });
 
-  test('a move brings the lot back, and a notice names its sticker whenever the number differs', async () => {
+  test('a move gives the lot its number back, and lifts the notice to relabel it', async () => {
     const { marie, paul, estate } = office;
     const sale = await marie.createInventory();
     const [, moved] = await office.catalogue([{}, {}, {}]);
-    const undo = await marie.write((tx) => transferLots(tx, [moved], { from: estate, to: sale }));
+    const undo = await marie.write((tx) => transferLots(tx, [moved], sale));
     await syncAll(marie, paul);
     expect(await paul.lot(moved)).toMatchObject({ inventoryId: sale, lotNumber: 1, relabelFrom: 2 });
     await marie.write(undo);
     await syncAll(marie, paul);
-    expect(await paul.lot(moved)).toMatchObject({ inventoryId: estate, lotNumber: 4, relabelFrom: 2 });
+    expect(await paul.lot(moved)).toMatchObject({ inventoryId: estate, lotNumber: 2, relabelFrom: null });
   });
 });
 

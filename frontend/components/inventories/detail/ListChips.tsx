@@ -4,12 +4,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { requestDrafts } from '@/database/actions/drafts';
 import { setOnLots } from '@/database/actions/selection';
 import { liveLotIds, pageOfLots } from '@/database/queries/lots';
 import type { Attention } from '@/database/queries/totals';
+import { useIsDesk } from '@/hooks/useIsDesk';
 import { useLocale } from '@/hooks/usePreferences';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { useWrite } from '@/hooks/useWrite';
@@ -34,6 +35,7 @@ export function ListChips({
   const { t } = useTranslation();
   const locale = useLocale();
   const { store } = useWorkspace();
+  const isDesk = useIsDesk();
   const write = useWrite();
   const undoable = useUndoable();
   const waiting = (kind: Exclude<keyof Attention, 'all'>) =>
@@ -54,8 +56,8 @@ export function ListChips({
       choose({ toRelabel: undefined });
   }
 
-  return (
-    <View className="flex-row flex-wrap gap-x-2">
+  const chips = (
+    <>
       {chosenOptions(choices, t, locale).map(({ label, toggled }) => (
         <Chip
           key={Object.keys(toggled) + label}
@@ -89,6 +91,19 @@ export function ListChips({
             onPress={() => choose({ toRelabel: true })}
           />
         ))}
-    </View>
+    </>
+  );
+  // One line on a phone, to leave the room to the lots. A mouse cannot swipe, so there they wrap.
+  if (isDesk) return <View className="flex-row flex-wrap gap-x-2">{chips}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-gutter"
+      contentContainerClassName="gap-2 px-gutter"
+    >
+      {chips}
+    </ScrollView>
   );
 }

@@ -1,21 +1,20 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useEffect, useState, type RefObject } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { UnfinishedCapture } from '@/components/capture/UnfinishedCapture';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { positionOfLot } from '@/database/queries/lots';
-import { useWorkspace } from '@/hooks/useWorkspace';
 import { FilterDialog } from './FilterDialog';
 import { ListChips } from './ListChips';
-import { LotList, type LotListHandle } from './LotList';
+import { LotList } from './LotList';
 import { NoMatch } from './NoLots';
 import { TotalsDialog } from './TotalsDialog';
 import { TotalsStrip } from './TotalsStrip';
 import { narrows, type LotFilterState } from './useLotFilter';
 import type { LotListing } from './useLotListing';
 import type { Selection } from './useSelection';
+import type { Spotlight } from './useSpotlight';
 
 export type OpenLot = (lotId: string, options?: { review: boolean }) => void;
 
@@ -26,7 +25,7 @@ interface LotBrowserProps {
   selection: Selection;
   openLotId?: string;
   onOpen: OpenLot;
-  listRef: RefObject<LotListHandle | null>;
+  spotlight?: Spotlight;
 }
 
 /** Holds the text itself, so that a keystroke does not draw the list again. */
@@ -73,22 +72,11 @@ export function LotBrowser({
   selection,
   openLotId,
   onOpen,
-  listRef,
+  spotlight,
 }: LotBrowserProps) {
   const [dialog, setDialog] = useState<'filters' | 'totals'>();
   const { filter, choices } = state;
   const { totals, attention } = listing;
-  const { store } = useWorkspace();
-  const counted = totals !== undefined;
-  // The list follows the editor beside it, once it knows its own length.
-  useEffect(() => {
-    if (!openLotId || !counted) return;
-    void store
-      .read((tx) => positionOfLot(tx, inventoryId, filter, openLotId))
-      .then((position) => position !== undefined && listRef.current?.reveal(position));
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- a new filter starts from the top instead
-  }, [openLotId, counted]);
-
   const close = () => setDialog(undefined);
   const show = (which: typeof dialog) => () => {
     Keyboard.dismiss();
@@ -121,7 +109,7 @@ export function LotBrowser({
         onFilters={show('filters')}
       />
       <LotList
-        ref={listRef}
+        spotlight={spotlight}
         listing={listing}
         selection={selection}
         openLotId={openLotId}

@@ -1,17 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { BlankRow, LotRow } from './LotRow';
 import type { LotListing } from './useLotListing';
 import type { Selection } from './useSelection';
+import type { Spotlight } from './useSpotlight';
 
 const AT_ONCE = { minimumViewTime: 0 };
 const NO_ANCHORING = { disabled: true };
-
-export interface LotListHandle {
-  /** Scrolls to a position unless it is in view. */
-  reveal(position: number): void;
-}
 
 interface LotListProps {
   listing: LotListing;
@@ -20,7 +16,7 @@ interface LotListProps {
   onOpen: (lotId: string) => void;
   header: ReactElement;
   empty: ReactElement;
-  ref: Ref<LotListHandle>;
+  spotlight?: Spotlight;
 }
 
 /** The list's items are bare positions, so it scrolls anywhere while a few dozen lots are in memory. */
@@ -31,22 +27,26 @@ export function LotList({
   onOpen,
   header,
   empty,
-  ref,
+  spotlight,
 }: LotListProps) {
   const list = useRef<FlashListRef<number>>(null);
   const paddingBottom = useBottomClearance({ floatingButton: true });
+  const [laidOut, setLaidOut] = useState(false);
   const positions = useMemo(() => [...Array(length).keys()], [length]);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [held?.filter]);
-  useImperativeHandle(ref, () => ({
-    reveal(index) {
-      if (!list.current || index >= length) return;
-      const { startIndex, endIndex } = list.current.computeVisibleIndices();
-      // The last two rows in view lie under the floating button and bar.
-      if (index < startIndex || index > endIndex - 2)
-        void list.current.scrollToIndex({ index, viewPosition: 0.4 });
-    },
-  }));
+  // A lot just made has a position before the list has grown to it.
+  const reachable = laidOut && spotlight !== undefined && spotlight.position < length;
+  const shown = useRef<Spotlight>(undefined);
+  useEffect(() => {
+    if (!reachable || !list.current || shown.current === spotlight) return;
+    shown.current = spotlight;
+    const index = spotlight.position;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    // The last two rows in view lie under the floating button and bar.
+    if (index < startIndex || index > endIndex - 2)
+      void list.current.scrollToIndex({ index, viewPosition: 0.4 });
+  }, [reachable, spotlight]);
 
   return (
     <FlashList
@@ -67,6 +67,7 @@ export function LotList({
           />
         );
       }}
+      onLoad={() => setLaidOut(true)}
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={({ viewableItems: [first] }) => first && follow(first.index ?? 0)}
       ListHeaderComponent={header}

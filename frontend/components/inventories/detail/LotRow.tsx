@@ -39,10 +39,10 @@ function Row({ summary: { lot, status, coverId }, ticked, open, onOpen, onToggle
   const title = lot.title.trim() || t(lot.aiState === 'pending' ? 'lotList.drafting' : 'lotList.untitled');
   const kind = dotted(lot.category && CATEGORY_LABELS[lot.category][locale], lot.room);
   const estimate = formatEstimate(lot, locale);
+  const toReview = lot.toReview && t('lotList.toReview');
   const badges: { tint: Tint; label: string | false }[] = [
     { tint: 'greenTint', label: estimate },
     { tint: STATUS_TINTS[status], label: STATUS_LABELS[status][locale] },
-    { tint: 'goldTint', label: lot.toReview && t('lotList.toReview') },
     { tint: 'warning', label: lot.aiState === 'failed' && t('lotList.draftFailed') },
   ];
   return (
@@ -52,7 +52,9 @@ function Row({ summary: { lot, status, coverId }, ticked, open, onOpen, onToggle
       <Tap
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={ticked}
-        aria-label={[number, title, kind, ...badges.map(({ label }) => label)].filter(Boolean).join(', ')}
+        aria-label={[number, title, kind, ...badges.map(({ label }) => label), toReview]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => (selecting ? onToggle : onOpen)(lot.id)}
         onLongPress={() => onToggle(lot.id)}
         className="flex-row gap-3 p-2"
@@ -63,6 +65,19 @@ function Row({ summary: { lot, status, coverId }, ticked, open, onOpen, onToggle
           ) : (
             <Glyph icon={ImageOff} tone="muted" />
           )}
+          {toReview && (
+            <View className="absolute inset-x-0 bottom-0 bg-gold py-0.5">
+              <Type
+                variant="metaStrong"
+                tone="green"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                className="text-center"
+              >
+                {toReview}
+              </Type>
+            </View>
+          )}
           {selecting && (
             <View
               className={`absolute left-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full border-2 ${ticked ? 'border-page bg-green' : 'border-green bg-page'}`}
@@ -71,7 +86,7 @@ function Row({ summary: { lot, status, coverId }, ticked, open, onOpen, onToggle
             </View>
           )}
         </View>
-        <View className="flex-1 justify-center gap-1">
+        <View className="flex-1 justify-center gap-0.5">
           <Type variant="meta" tone="muted" numberOfLines={1}>
             <Type variant="metaStrong" tone="gold-text">
               {number}
@@ -85,7 +100,7 @@ function Row({ summary: { lot, status, coverId }, ticked, open, onOpen, onToggle
           >
             {title}
           </Type>
-          <View className="flex-row flex-wrap gap-1">
+          <View className="mt-0.5 flex-row flex-wrap gap-1">
             {badges.map(({ tint, label }, place) =>
               label ? <Badge key={place} tint={tint} label={label} /> : null,
             )}

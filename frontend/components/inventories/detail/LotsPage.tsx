@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { UnfinishedCapture } from '@/components/capture/UnfinishedCapture';
@@ -16,15 +16,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/hooks/usePreferences';
-import { describeTies, dotted } from '../describe';
+import { dotted, tiesOf } from '../describe';
 import { InventoryMenu } from './InventoryMenu';
 import { LotBrowser, type OpenLot } from './LotBrowser';
-import type { LotListHandle } from './LotList';
 import { NoLots } from './NoLots';
 import { SelectionBar } from './SelectionBar';
 import { type LotFilterState } from './useLotFilter';
 import type { LotListing } from './useLotListing';
 import { useSelection } from './useSelection';
+import { useSpotlight } from './useSpotlight';
 
 interface LotsPageProps {
   inventory: Inventory;
@@ -43,7 +43,7 @@ export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen
   const selection = useSelection(id, state.filter);
   const gallery = useGallery({ kind: 'import', ownerId: id }, { takesDrops: !openLotId });
   const [exporting, setExporting] = useState(false);
-  const list = useRef<LotListHandle>(null);
+  const [spotlight, setSpotlight] = useSpotlight(id, state.filter, openLotId);
   const openCamera = () => router.navigate(`/inventories/${id}/capture`);
 
   const ticked = selection.ids;
@@ -75,7 +75,7 @@ export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen
         inventoryId={id}
         shown={listing.length}
         onSelect={selection.tickNone}
-        onLastLot={() => list.current?.reveal(listing.length - 1)}
+        onLastLot={() => setSpotlight({ position: listing.length - 1 })}
       />
     </>
   );
@@ -87,9 +87,10 @@ export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen
       subtitle={
         ticked
           ? t('lotList.selection.count', { count: ticked.size })
-          : dotted(describeTies(inventory, locale), formatDay(inventory.date, locale))
+          : dotted(...tiesOf(inventory, locale).slice(0, 2), formatDay(inventory.date, locale))
       }
       actions={actions}
+      ornament={false}
     >
       {isEmpty ? (
         <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
@@ -100,7 +101,7 @@ export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen
         </ScrollView>
       ) : (
         <>
-          <LotBrowser inventoryId={id} {...{ state, listing, selection, openLotId, onOpen }} listRef={list} />
+          <LotBrowser inventoryId={id} {...{ state, listing, selection, openLotId, onOpen, spotlight }} />
           {ticked ? (
             <SelectionBar inventoryId={id} ticked={ticked} onDone={selection.end} />
           ) : (

@@ -56,7 +56,7 @@ export function RenumberDialog({ inventoryId, onClose }: { inventoryId: string; 
         <View tabIndex={0}>
           {lines.map(({ id, from, to, title }) => (
             <View key={id} className="flex-row gap-3 border-t border-outline py-2">
-              <Type variant="strong" tone="green">{`${from} → ${to}`}</Type>
+              <Type variant="strong" tone="green" className="min-w-20">{`${from} → ${to}`}</Type>
               <Type tone="muted" numberOfLines={1} className="flex-1">
                 {title}
               </Type>

@@ -10,7 +10,7 @@ import { liveInventories } from '@/database/queries/inventories';
 import { earlierLotValues, suggestFrom } from '@/database/queries/suggestions';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useLocale } from '@/hooks/usePreferences';
-import { describeTies } from '../describe';
+import { dotted, tiesOf } from '../describe';
 import { StepDialog } from './StepDialog';
 
 interface Choosing<Value> {
@@ -58,7 +58,7 @@ export function MoveDialog({ inventoryId, ...choosing }: Choosing<Inventory> & {
     .map((inventory) => ({
       value: inventory,
       label: inventory.name,
-      detail: describeTies(inventory, locale),
+      detail: dotted(...tiesOf(inventory, locale)),
     }));
   const message = t(options.length > 0 ? 'lotList.selection.moveMessage' : 'lotList.selection.nowhereToMove');
   return (

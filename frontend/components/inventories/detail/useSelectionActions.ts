@@ -32,9 +32,7 @@ export function useSelectionActions(inventoryId: string, ticked: ReadonlySet<str
       apply(t('lotList.selection.changed', { count }), (tx, ids) => setOnLots(tx, ids, field, value)),
 
     move: ({ id: to, name }: Inventory) =>
-      apply(t('lotList.selection.moved', { count, name }), (tx, ids) =>
-        transferLots(tx, ids, { from: inventoryId, to }),
-      ),
+      apply(t('lotList.selection.moved', { count, name }), (tx, ids) => transferLots(tx, ids, to)),
 
     async merge() {
       const photos = (await store.read(present)).reduce((sum, { photoCount }) => sum + photoCount, 0);

@@ -15,16 +15,20 @@ export function HistoryHeading({ history, unnamed }: { history: History; unnamed
       <Type role="heading" aria-level={2} variant="heading" numberOfLines={2}>
         {name || unnamed}
       </Type>
-      <Type variant="strong" tone="green">
+      <Type tone="muted">
         {dotted(
           t('inventories.count', { count: members.length }),
           t('inventories.lots', { count: totals.listed }),
-          ...formatAmounts(totals, locale),
         )}
       </Type>
-      <Type variant="meta" tone="muted">
+      <Type tone="muted">
         {[...new Set([firstDay, lastDay])].map((day) => formatDay(day, locale)).join(' – ')}
       </Type>
+      {formatAmounts(totals, locale).map((amount) => (
+        <Type key={amount} variant="strong" tone="green">
+          {amount}
+        </Type>
+      ))}
     </View>
   );
 }
