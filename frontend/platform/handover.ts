@@ -1,10 +1,11 @@
 import { EXPORT_MEDIA_TYPES, PAGE } from '@art-inventory/core/catalogue';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { CallFailure } from '@/api/failure';
+import { formatFor } from './darkroom';
 import { MINIATURE_QUALITY, type Handover, type Offer } from './handover.types';
 
 const folder = () => new Directory(Paths.cache, 'exports');
@@ -67,15 +68,14 @@ export const handover: Handover = {
   },
 
   async miniature(uri, size) {
+    const format = formatFor(uri);
     const context = ImageManipulator.manipulate(uri);
-    const image = await context
-      .resize(size)
-      .renderAsync()
-      .finally(() => context.release());
+    context.resize(size);
+    const image = await context.renderAsync().finally(() => context.release());
     const saved = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: MINIATURE_QUALITY, base64: true })
+      .saveAsync({ format, compress: MINIATURE_QUALITY, base64: true })
       .finally(() => image.release());
     new File(saved.uri).delete();
-    return `data:image/jpeg;base64,${saved.base64}`;
+    return `data:image/${format};base64,${saved.base64}`;
   },
 };

@@ -13,6 +13,7 @@ export interface Commission extends Omit<CatalogueSource, 'lots'> {
 
 /** To the writing process. A second `begin` starts afresh. */
 export type Instruction =
+  | { kind: 'rehearse' }
   | { kind: 'begin'; commission: Commission }
   /** JSON arrays, which the server passes on unparsed. */
   | { kind: 'records'; lots: string; photos: string }
@@ -20,5 +21,5 @@ export type Instruction =
 
 export type Report =
   | { kind: 'progress'; share: number }
-  | { kind: 'stored' }
+  | { kind: 'stored'; bytesHeld: number }
   | { kind: 'failed'; code: ErrorCode; reason: string };

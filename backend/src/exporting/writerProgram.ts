@@ -1,5 +1,5 @@
-// The child process that writes one export. It reads and stores files itself, so no byte of a
-// photo passes through the server, and all its memory goes back to the system when it ends.
+// The child process that writes exports. It reads and stores files itself, so no byte of a photo
+// passes through the server.
 import { Readable } from 'node:stream';
 import { Refusal, type Lot, type Photo } from '@art-inventory/core';
 import { composeCatalogue, listLots, type ListedLot } from '@art-inventory/core/catalogue';
@@ -8,6 +8,7 @@ import { openFileStore } from '../storage';
 import { exportKey, photoKey } from '../storage/keys';
 import { writerFor } from '../writers';
 import type { Commission, Instruction, Report } from './messages';
+import { rehearse } from './rehearsal';
 
 const report = (message: Report) => process.send?.(message);
 
@@ -38,7 +39,9 @@ let commission: Commission;
 let lots: ListedLot[] = [];
 
 process.on('message', (instruction: Instruction) => {
-  if (instruction.kind === 'begin') {
+  if (instruction.kind === 'rehearse') {
+    void rehearse();
+  } else if (instruction.kind === 'begin') {
     ({ commission } = instruction);
     lots = [];
     void writerFor(commission.format);
@@ -51,8 +54,8 @@ process.on('message', (instruction: Instruction) => {
       ...listLots(batch, JSON.parse(instruction.photos) as Photo[], (photo) => photo.storagePath !== null),
     );
   } else {
-    write(commission, lots).then(
-      () => report({ kind: 'stored' }),
+    write(commission, lots.splice(0)).then(
+      () => report({ kind: 'stored', bytesHeld: process.memoryUsage.rss() }),
       (error: unknown) => report(failure(error)),
     );
   }

@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@art-inventory/core';
 import { HOUR_MS } from '../config/time';
-import { WriterProcess } from '../exporting/writerProcess';
+import type { WriterPool } from '../exporting/writerPool';
+import type { WriterProcess } from '../exporting/writerProcess';
 import * as model from '../models/exports.model';
 import { exportKey } from '../storage/keys';
 import type { Foundation } from './foundation';
@@ -14,10 +15,7 @@ const FILE_LIFE_MS = HOUR_MS;
 const MOST_ATTEMPTS = 3;
 
 /** Carries exports from `queued` to `done` or `failed`. */
-export function createExportRuns({ settings, database, files, log }: Foundation) {
-  const writers = new Set<WriterProcess>();
-  let stopped = false;
-
+export function createExportRuns({ settings, database, files, log }: Foundation, writers: WriterPool) {
   async function feed(writer: WriterProcess, row: model.ExportRow): Promise<void> {
     const { orgId, id: exportId, inventoryId, format, options } = row;
     const readHeading = () =>
@@ -46,24 +44,22 @@ export function createExportRuns({ settings, database, files, log }: Foundation)
   const report = (row: model.ExportRow, news: model.ExportNews) =>
     database.inOrganisation(row.orgId, (tx) => model.reportOnExport(tx, row, news));
 
-  async function write(row: model.ExportRow): Promise<void> {
-    if (row.attempt > MOST_ATTEMPTS) throw new Error(`It was cut short ${MOST_ATTEMPTS} times.`);
-    const writer = new WriterProcess();
-    writers.add(writer);
+  async function write(writer: WriterProcess, row: model.ExportRow): Promise<void> {
+    let over = false;
     const reporting = setInterval(() => {
       report(row, { progress: writer.progress }).then(
-        (stillOurs) => stillOurs || writer.stop(),
+        (stillOurs) => {
+          if (!stillOurs && !over) writer.stop();
+        },
         (error: unknown) => log.fault('Export progress', error),
       );
     }, REPORT_EVERY_MS);
     try {
       await feed(writer, row);
-      writer.tell({ kind: 'write' });
-      await writer.stored;
+      await writer.write();
     } finally {
+      over = true;
       clearInterval(reporting);
-      writers.delete(writer);
-      writer.stop();
     }
   }
 
@@ -80,24 +76,21 @@ export function createExportRuns({ settings, database, files, log }: Foundation)
       let news: model.ExportNews;
       try {
         if (row.attempt > 1) await removeFiles(key);
-        await write(row);
+        if (row.attempt > MOST_ATTEMPTS) throw new Error(`It was cut short ${MOST_ATTEMPTS} times.`);
+        await writers.use((writer) => write(writer, row));
         news = { state: 'done', progress: 1, expiresAt: new Date(Date.now() + FILE_LIFE_MS) };
       } catch (error) {
         // Left as it is, the export falls silent and is taken up again.
-        if (stopped) return;
+        if (writers.closed) return;
         const code = error instanceof Refusal ? error.code : 'internal';
         if (code === 'internal' || code === 'storage_full') log.fault('Export', error);
         news = { state: 'failed', error: code };
       }
+      if (news.state === 'failed' && (await report(row, {}))) await removeFiles(key);
       await report(row, news);
-      const now = await database.inOrganisation(key.orgId, (tx) => model.findExport(tx, key));
       // Without this, an erasure during the run would leave the file behind.
-      if (!now || now.state === 'failed') await removeFiles(key);
-    },
-
-    stop(): void {
-      stopped = true;
-      for (const writer of writers) writer.stop();
+      if (!(await database.inOrganisation(key.orgId, (tx) => model.findExport(tx, key))))
+        await removeFiles(key);
     },
   };
 }

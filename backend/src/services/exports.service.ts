@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, type ExportRequest, type User } from '@art-inventory/core';
 import { exportFileName } from '@art-inventory/core/catalogue';
 import { daysFromNow } from '../config/time';
+import { WriterPool } from '../exporting/writerPool';
 import * as model from '../models/exports.model';
 import { exportKey } from '../storage/keys';
 import { createExportRuns } from './exportRuns.service';
@@ -13,12 +14,15 @@ const AT_ONCE = 2;
 /** pg-boss notices a dead worker only when the whole job times out. A silent export is requeued sooner. */
 const SILENCE_SECONDS = 10;
 const WATCH_EVERY_MS = 3000;
+/** The server's own start comes first. */
+const FIRST_WRITER_AFTER_MS = 5000;
 
 const noSuchExport = () => new Refusal('not_found', 'There is no such export, or it has expired.');
 
 export async function createExportService(foundation: Foundation) {
   const { database, files, jobs, log } = foundation;
-  const runs = createExportRuns(foundation);
+  const writers = new WriterPool();
+  const runs = createExportRuns(foundation, writers);
   const workerIds: string[] = [];
   await jobs.createQueue(QUEUE);
 
@@ -76,12 +80,13 @@ export async function createExportService(foundation: Foundation) {
       const work = async ([job]: { data: model.ExportKey }[]) => job && runs.run(job.data);
       while (workerIds.length < AT_ONCE)
         workerIds.push(await jobs.work(QUEUE, { pollingIntervalSeconds: 1 }, work));
+      writers.prepareAfter(FIRST_WRITER_AFTER_MS);
       const watch = setInterval(() => {
         requeueSilent().catch((error: unknown) => log.fault('Export queue', error));
       }, WATCH_EVERY_MS);
       jobs.on('stopped', () => {
         clearInterval(watch);
-        runs.stop();
+        writers.close();
       });
     },
   };

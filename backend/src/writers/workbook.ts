@@ -17,7 +17,7 @@ const HEADER = {
 } as const;
 
 /** Marked as text, so that `=1+1` is no formula even after the cell is edited. */
-function text(value: string | null, style: Partial<CellObject> = { wrap: true }): Cell {
+function text(value: string | null, style: Partial<CellObject> = { wrap: true, indent: 1 }): Cell {
   if (!value) return null;
   // Excel reads _x0041_ as a character code.
   const literal = value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
@@ -31,6 +31,9 @@ const figure = (value: number | null, style?: Partial<CellObject>): Cell =>
 const amount = (value: number | null, style?: Partial<CellObject>): Cell =>
   figure(value, { ...style, format: Number.isInteger(value) ? '#,##0' : '#,##0.00#' });
 
+const standing = ({ outcome }: ListedLot): Partial<CellObject> =>
+  outcome === 'withdrawn' ? { textColor: INKS.muted, textDecoration: { strikethrough: true } } : {};
+
 type Column = [header: string, width: number, cell: (lot: ListedLot) => Cell];
 
 function lotColumns({ words, locale, unit, includeReserves }: Catalogue): Column[] {
@@ -41,8 +44,8 @@ function lotColumns({ words, locale, unit, includeReserves }: Catalogue): Column
     [words.title, 36, (lot) => text(lot.title)],
     [words.description, 60, (lot) => text(lot.description)],
     [words.category, 20, (lot) => text(lot.category && CATEGORY_LABELS[lot.category][locale])],
-    [words.estimateLow, 19, (lot) => amount(lot.estimateLow)],
-    [words.estimateHigh, 19, (lot) => amount(lot.estimateHigh)],
+    [words.estimateLow, 19, (lot) => amount(lot.estimateLow, standing(lot))],
+    [words.estimateHigh, 19, (lot) => amount(lot.estimateHigh, standing(lot))],
     ...(includeReserves ? [reserve] : []),
     [words.currency, 11, (lot) => text(lot.currency)],
     [`${words.height} (${unit})`, 16, (lot) => length(lot.heightCm)],
@@ -74,7 +77,7 @@ function totalsSheet({ words, organisation, title, facts, rooms, total }: Catalo
     ]);
   };
   return [
-    [text(title, { ...BOLD, fontSize: 16, textColor: INKS.green })],
+    [text(title, { ...BOLD, fontSize: 16, height: 28, textColor: INKS.green })],
     [text(organisation, BOLD)],
     ...facts.map(({ label, value }) => [text(label, { textColor: INKS.muted }), text(value, {})]),
     [],

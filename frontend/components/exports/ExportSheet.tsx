@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { exportOutlook } from '@/database/queries/exports';
 import { useAppState } from '@/hooks/useAppState';
-import { useExport } from '@/hooks/useExport';
+import { useExport, type ExportChoices } from '@/hooks/useExport';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { ExportOutcome } from './ExportOutcome';
@@ -30,11 +30,16 @@ function OpenExportSheet({ inventoryId, onClose }: Omit<ExportSheetProps, 'open'
   const online = useAppState((state) => state.sync.online);
   const connected = useAppState((state) => state.sync.reachable) && online;
   const outlook = useLiveQuery((tx) => exportOutlook(tx, inventoryId), [inventoryId]);
-  const [includePhotos, setIncludePhotos] = useState(true);
-  const [includeReserves, setIncludeReserves] = useState(false);
-  const { run, start, cancel, offerAgain } = useExport(inventoryId, { includePhotos, includeReserves });
+  const [choices, setChoices] = useState<ExportChoices>({ includePhotos: true, includeReserves: false });
+  const { run, start, cancel, offerAgain } = useExport(inventoryId, choices);
   // What the sheet offers depends on whether the server answers now.
   useEffect(() => void sync.retry(), [sync]);
+
+  function choose(change: Partial<ExportChoices>) {
+    // The last file no longer matches the switches, and may hold reserves.
+    cancel();
+    setChoices({ ...choices, ...change });
+  }
 
   if (!outlook) return null;
   const { lots, toReview, photos, photosElsewhere } = outlook;
@@ -81,15 +86,15 @@ function OpenExportSheet({ inventoryId, onClose }: Omit<ExportSheetProps, 'open'
           <View>
             <SwitchRow
               label={t('exportSheet.includePhotos')}
-              value={includePhotos}
-              onChange={setIncludePhotos}
+              value={choices.includePhotos}
+              onChange={(includePhotos) => choose({ includePhotos })}
               disabled={empty}
             />
             <SwitchRow
               label={t('exportSheet.includeReserves')}
               hint={t('exportSheet.reservesHint')}
-              value={includeReserves}
-              onChange={setIncludeReserves}
+              value={choices.includeReserves}
+              onChange={(includeReserves) => choose({ includeReserves })}
               disabled={empty}
             />
           </View>

@@ -106,26 +106,32 @@ export class Blocks {
     const photo = photoSize(lot.photos[0]?.aspect ?? 1);
     const sideHeight = Math.max(cover ? photo.height + 2 : 0, heightOf(figures));
     const whole = Math.max(sideHeight, heightOf(text));
+    const runsOn = whole > UNBROKEN;
 
+    const drawFigures = (top: number) => {
+      pages.place(figures, RIGHT, top, 'right');
+      for (const [index, { width, style }] of withdrawn ? estimate.entries() : []) {
+        pages.fill('muted', RIGHT - width, top + (index + 0.5) * style.leading, width, 0.5);
+      }
+    };
     const draw = () => {
       const top = (pages.y += PADDING);
       const firstPage = pages.count;
       pages.place(type.wrap(String(lot.lotNumber), STYLES.number, WIDTH), LEFT, top);
       if (cover)
         pages.document.image(cover, LEFT + COLUMNS.number, top + 2, { fit: [photo.width, photo.height] });
-      pages.place(figures, RIGHT, top, 'right');
-      for (const [index, { width, style }] of withdrawn ? estimate.entries() : []) {
-        pages.fill('muted', RIGHT - width, top + (index + 0.5) * style.leading, width, 0.5);
-      }
+      // Copied text reads best with the figures last, but they must not follow a lot onto its next page.
+      if (runsOn) drawFigures(top);
       pages.flow(text, textLeft, () => {
         pages.y += PADDING;
         pages.place(type.wrap(`(${lot.lotNumber})`, STYLES.muted, WIDTH), LEFT, pages.y);
       });
+      if (!runsOn) drawFigures(top);
       if (pages.count === firstPage) pages.y = top + whole;
       pages.y += PADDING;
       pages.rule('rule', 0.5);
     };
-    return { height: 2 * PADDING + (whole > UNBROKEN ? Math.max(sideHeight, 80) : whole), draw };
+    return { height: 2 * PADDING + (runsOn ? Math.max(sideHeight, 80) : whole), draw };
   }
 
   sum({ label, count, amounts }: Sum, tinted: boolean): Block {

@@ -63,8 +63,9 @@ export class Shaper {
     let shaped = this.words[face].get(word);
     if (!shaped) {
       const characters = [...word];
-      // Kerning and ligatures show in titles, but in small type and figures they only cost time.
-      const interact = (face === 'serif' && /\D/.test(word)) || RIGHT_TO_LEFT.test(word) || MARKS.test(word);
+      // Full layout is slow. It only shows in the serif's capitals and f-ligatures, and in joined scripts.
+      const interact =
+        (face === 'serif' && /[\p{Lu}f]/u.test(word)) || RIGHT_TO_LEFT.test(word) || MARKS.test(word);
       shaped =
         interact || characters.length === 1
           ? joined(this.runs(word, face).map((run) => this.encodeRun(run, face)))

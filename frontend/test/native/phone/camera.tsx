@@ -20,7 +20,7 @@ export const lens = fresh();
 export const resetLens = () => Object.assign(lens, fresh());
 
 let written = 0;
-function writePicture(folderName, { header = '', ...picture }) {
+export function writePicture(folderName, { header = '', ...picture }) {
   const { Directory, File, Paths } = require('expo-file-system');
   const folder = new Directory(Paths.cache, folderName);
   folder.create({ intermediates: true, idempotent: true });
@@ -87,6 +87,7 @@ function bitmap({ width, height }) {
     saveAsync: async (options) => ({
       width,
       height,
+      base64: options.base64 ? 'cGljdHVyZQ==' : undefined,
       uri: writePicture('ImageManipulator', { width, height, ...options }),
     }),
   };
