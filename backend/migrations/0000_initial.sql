@@ -80,7 +80,7 @@ CREATE TABLE "records" (
 	"deleted_at" timestamp with time zone,
 	"erased" boolean DEFAULT false NOT NULL,
 	"body" json NOT NULL,
-	CONSTRAINT "records_org_id_id_pk" PRIMARY KEY("org_id","id")
+	CONSTRAINT "records_id_org_id_pk" PRIMARY KEY("id","org_id")
 );
 --> statement-breakpoint
 ALTER TABLE "records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -119,8 +119,8 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_issued_by_users_id_fk" FOR
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "records_seq" ON "records" USING btree ("org_id","seq");--> statement-breakpoint
-CREATE INDEX "records_parent" ON "records" USING btree ("org_id","parent_id");--> statement-breakpoint
+CREATE INDEX "records_seq" ON "records" USING btree ("org_id","seq") WHERE seq is not null;--> statement-breakpoint
+CREATE INDEX "records_parent" ON "records" USING btree ("parent_id","org_id");--> statement-breakpoint
 CREATE INDEX "records_deleted" ON "records" USING btree ("org_id","deleted_at") WHERE deleted_at is not null and not erased;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE removed_at is null;--> statement-breakpoint

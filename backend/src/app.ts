@@ -18,7 +18,8 @@ export function createApp({ settings, services, log }: Backend, allowPlainHttp: 
   app.use(securityHeaders());
   if (!allowPlainHttp) app.use(refusePlainHttp);
   app.use(API_ROOT, allowOrigins(settings.CORS_ORIGINS));
-  app.use(compression());
+  // Half the time of the default level, for answers that are barely larger.
+  app.use(compression({ level: 2 }));
   app.use(apiRoutes(services));
   app.use(openApiRoutes());
   app.use(webRoutes(settings.WEB_DIR));

@@ -30,9 +30,14 @@ export interface FileReply {
   fileName?: string;
 }
 
+/** An answer that is already serialised. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
 type Reply<Name extends EndpointName> = Contract<Name>['response'] extends 'file'
   ? FileReply
-  : Parsed<Name, 'response'>;
+  : Parsed<Name, 'response'> | JsonText;
 
 export type Handlers = {
   [Name in EndpointName]?: (call: Call<Name>, services: Services) => Reply<Name> | Promise<Reply<Name>>;

@@ -122,9 +122,13 @@ export const records = pgTable(
     body: json('body').$type<SyncedRecord>().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.orgId, table.id] }),
-    index('records_seq').on(table.orgId, table.seq),
-    index('records_parent').on(table.orgId, table.parentId),
+    // Until it is analysed, a new organisation looks empty, and the planner would search the whole of
+    // it through any index that starts with org_id. So each index here suits only its own queries.
+    primaryKey({ columns: [table.id, table.orgId] }),
+    index('records_seq')
+      .on(table.orgId, table.seq)
+      .where(sql`seq is not null`),
+    index('records_parent').on(table.parentId, table.orgId),
     index('records_deleted')
       .on(table.orgId, table.deletedAt)
       .where(sql`deleted_at is not null and not erased`),

@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { API_ROOT, ENDPOINTS, Refusal, type Endpoint, type EndpointName } from '@art-inventory/core';
 import { Router, type Request, type RequestHandler, type Response } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
-import type { FileReply } from '../controllers/handler';
+import { JsonText, type FileReply } from '../controllers/handler';
 import { bodyReaderFor, isHeavy } from '../middleware/body.middleware';
 import type { Services } from '../services';
 import { validateAddress, validateContent } from '../validators/request.validator';
@@ -48,7 +48,7 @@ function serve(name: EndpointName, handler: AnyHandler, services: Services): Req
         services,
       );
       if (endpoint.response === 'file') await sendFile(response, reply as FileReply);
-      else response.json(reply);
+      else response.type('json').send(reply instanceof JsonText ? reply.text : JSON.stringify(reply));
     };
     await (caller && isHeavy(endpoint, request) ? services.limits.inTurn(caller.user.id, answer) : answer());
   };
