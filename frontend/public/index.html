@@ -24,6 +24,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, or its list would measure rows at 0 and lose its place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
