@@ -1,17 +1,19 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { openBackend, type Backend, type BackendOverrides } from './backend';
 import type { Settings } from './config/env';
-import { codeOf, describeFault } from './config/log';
+import { codeOf, createLog, type Log } from './config/log';
 import { isLoopback } from './middleware/transport.middleware';
 import { answerOperator } from './operator/channel';
+import { createTlsListener } from './security/certificate';
 import { startWorking } from './services';
 
 const SHUTDOWN_GRACE_MS = 5000;
+/** Longer than a proxy keeps an idle connection, so that it never reuses one that is closing. */
+const KEEP_ALIVE_MS = 125_000;
 
 export interface ServerOverrides extends BackendOverrides {
   /** For development with a phone on the same network. No setting turns this on. */
@@ -26,22 +28,10 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-function createListener(settings: Settings, allowPlainHttp: boolean): http.Server {
+function createListener(settings: Settings, allowPlainHttp: boolean, log: Log): http.Server {
   const { TLS_CERT_FILE, TLS_KEY_FILE, HOST, TRUST_PROXY } = settings;
-  // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
-  const options = { keepAliveTimeout: 125_000 };
-  if (TLS_CERT_FILE && TLS_KEY_FILE) {
-    try {
-      return https.createServer({
-        ...options,
-        cert: readFileSync(TLS_CERT_FILE),
-        key: readFileSync(TLS_KEY_FILE),
-      });
-    } catch (error) {
-      throw new Error(`Cannot use TLS_CERT_FILE and TLS_KEY_FILE: ${describeFault(error)}`, { cause: error });
-    }
-  }
-  if (isLoopback(HOST) || TRUST_PROXY.length > 0 || allowPlainHttp) return http.createServer(options);
+  if (TLS_CERT_FILE && TLS_KEY_FILE) return createTlsListener(TLS_CERT_FILE, TLS_KEY_FILE, log);
+  if (isLoopback(HOST) || TRUST_PROXY.length > 0 || allowPlainHttp) return http.createServer();
   throw new Error(
     `Plain HTTP is served on loopback only, not on ${HOST}. ` +
       'Set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY behind a proxy that provides TLS.',
@@ -66,7 +56,7 @@ export async function startServer(
   settings: Settings,
   overrides: ServerOverrides = {},
 ): Promise<RunningServer> {
-  const { allowPlainHttp = false, draftEngine } = overrides;
+  const { allowPlainHttp = false, draftEngine, log = createLog() } = overrides;
   let listener: http.Server | undefined;
   let backend: Backend | undefined;
   let closing: Promise<void> | undefined;
@@ -77,7 +67,8 @@ export async function startServer(
   };
 
   try {
-    listener = createListener(settings, allowPlainHttp);
+    listener = createListener(settings, allowPlainHttp, log);
+    listener.keepAliveTimeout = KEEP_ALIVE_MS;
     backend = await openBackend(settings, overrides);
     // Wrong storage settings stop the start, not the first upload.
     await backend.files.read('probe');

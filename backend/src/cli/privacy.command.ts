@@ -1,7 +1,7 @@
 import { Option, type Command } from 'commander';
-import { readSettings } from '../config/env';
 import { operate } from '../operator/channel';
 import { readEmail } from './accounts.command';
+import { settingsOfExistingSite } from './existingSite';
 import { newFile } from './paths';
 import { withProgress } from './progress';
 
@@ -15,7 +15,7 @@ const emailOption = () => new Option('--email <address>', 'one person').argParse
 
 async function exportData(destination: string, { org, email }: Subject): Promise<void> {
   if (!org && !email) throw new Error('Say whose data, with --org or --email.');
-  const settings = readSettings();
+  const settings = settingsOfExistingSite();
   const file = newFile(destination, `${org ? 'organisation' : 'user'}-data.zip`);
   if (org) await withProgress((show) => operate(settings, 'exportOrganisation', { org, file }, show));
   if (email) await operate(settings, 'exportUser', { email, file });
@@ -25,7 +25,7 @@ async function exportData(destination: string, { org, email }: Subject): Promise
 async function erase({ org, email, deleted, yes }: Subject & { deleted?: string | true; yes?: true }) {
   if (!org && !email && !deleted) throw new Error('Say what to erase, with --org, --email or --deleted.');
   if (!yes) throw new Error('Nothing was erased. An erasure cannot be undone: add --yes to go ahead.');
-  const settings = readSettings();
+  const settings = settingsOfExistingSite();
   if (org) {
     await withProgress((show) => operate(settings, 'eraseOrganisation', { org }, show));
     console.log(`Erased ${org}: its members, records, photos and exports.`);

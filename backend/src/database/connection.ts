@@ -4,6 +4,9 @@ import type { FolderLock } from './folderLock';
 
 export const MIGRATIONS = { migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)) };
 
+/** The role that row-level security binds. The migration makes it. */
+export const MEMBER_ROLE = 'art_inventory_member';
+
 interface RowsResult extends PgQueryResultHKT {
   type: Record<'rows', this['row'][]>;
 }

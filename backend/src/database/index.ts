@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type { Settings } from '../config/env';
 import type { Log } from '../config/log';
-import type { Connection, Queries } from './connection';
+import { MEMBER_ROLE, type Connection, type Queries } from './connection';
 import { openEmbedded } from './embedded';
 import { openPostgres } from './postgres';
 
@@ -27,7 +27,7 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
     inOrganisation: (orgId, work, config) =>
       connection.unscoped.transaction(async (tx) => {
         await tx.execute(
-          sql`select set_config('role', 'art_inventory_member', true), set_config('app.org_id', ${orgId}, true)`,
+          sql`select set_config('role', ${MEMBER_ROLE}, true), set_config('app.org_id', ${orgId}, true)`,
         );
         return work(tx);
       }, config),

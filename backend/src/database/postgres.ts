@@ -2,7 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { describeFault, type Log } from '../config/log';
-import { MIGRATIONS, type Connection, type Queries } from './connection';
+import { MEMBER_ROLE, MIGRATIONS, type Connection, type Queries } from './connection';
 
 // As on the embedded database. No counter comes near 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -12,6 +12,8 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
   try {
     await client.query("select pg_advisory_lock(hashtext('art-inventory migrations'))");
     await migrate(drizzle(client), MIGRATIONS);
+    // Someone else may have made the role. Without it, every request would fail.
+    await client.query(`set role ${MEMBER_ROLE}`);
   } finally {
     // Ending the session frees the lock.
     client.release(true);

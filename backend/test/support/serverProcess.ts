@@ -9,9 +9,9 @@ const THIS_FILE = fileURLToPath(import.meta.url);
 
 /** The real server, with a stand-in for the model, in a process of its own. */
 export async function startServerProcess(env: Record<string, string>) {
-  const child = fork(THIS_FILE, {
+  const child = fork(THIS_FILE, [JSON.stringify({ LOG_REQUESTS: 'false', ...env })], {
     execArgv: ['--import', 'tsx'],
-    env: { ...process.env, LOG_REQUESTS: 'false', ...env },
+    env: { ...process.env, ...env },
   });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([
@@ -30,7 +30,9 @@ export async function startServerProcess(env: Record<string, string>) {
 }
 
 if (process.argv[1] === THIS_FILE) {
+  // Not from the environment, where the developer's own settings may name real data.
+  const settings = readSettings(JSON.parse(process.argv[2] ?? ''));
   process.on('disconnect', () => process.exit());
   process.on('message', () => process.send?.(process.resourceUsage().maxRSS / 1024));
-  process.send?.((await startServer(readSettings(), { draftEngine: new DraftStandIn() })).url);
+  process.send?.((await startServer(settings, { draftEngine: new DraftStandIn() })).url);
 }
