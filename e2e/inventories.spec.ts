@@ -52,7 +52,7 @@ test('the form keeps typed text, saves only what changed, and undoes a deletion'
 
   await button(page, 'Edit').click();
   await field(page, 'Name').fill('A slip');
-  await page.goBack();
+  await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await button(page, 'Edit').click();
   await expect(field(page, 'Name')).toHaveValue('Estate A');

@@ -144,6 +144,7 @@ test.describe('on a desk', () => {
     await expect(button(page, /^Lot 70, .*To review/)).toBeInViewport();
 
     await page.goto(`/lots/${lotIds[39]}`);
+    await expect(button(page, /^Lot 40,/)).toBeInViewport();
     await page.getByRole('textbox', { name: 'Title' }).fill('Astrolabe');
     await button(page, 'Save').click();
     await expect(button(page, /^Lot 40, Astrolabe/)).toBeInViewport();

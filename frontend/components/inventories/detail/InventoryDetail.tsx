@@ -7,6 +7,7 @@ import { LotEditor } from '@/components/lots/LotEditor';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { readInventory } from '@/database/queries/inventories';
 import { writeSetting } from '@/database/settings';
+import { TabBarRoom } from '@/hooks/useBottomClearance';
 import { useIsDesk } from '@/hooks/useIsDesk';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useWrite } from '@/hooks/useWrite';
@@ -51,25 +52,29 @@ export function InventoryDetail({ inventoryId, lotId, review }: InventoryDetailP
 
   const isEmpty = listing.length === 0 && !narrows(listing.held.filter);
   const openLotId = isDesk ? lotId : undefined;
-  const split = isDesk && (!isEmpty || openLotId !== undefined);
   return (
     <View className="flex-1 bg-page">
-      <View className={`w-full flex-1 flex-row self-center ${split ? 'max-w-desk' : 'max-w-full'}`}>
-        <View className={split ? 'w-[420px] border-r border-outline' : 'flex-1'}>
+      <View className="w-full max-w-desk flex-1 flex-row self-center">
+        <View className={isDesk ? 'w-[420px] border-r border-outline' : 'flex-1'}>
           <LotsPage {...{ inventory, state, listing, isEmpty, openLotId }} onOpen={openLot} />
         </View>
-        {split && (
+        {isDesk && (
           <View className="flex-1">
             {openLotId ? (
-              <LotEditor
-                pane
-                lotId={openLotId}
-                review={review}
-                onNavigate={(id) => openLot(id, { review })}
-                onClose={() => router.setParams({ lot: undefined, review: undefined })}
-              />
+              // The tab bar floats over the list alone.
+              <TabBarRoom value={0}>
+                <LotEditor
+                  pane
+                  lotId={openLotId}
+                  review={review}
+                  onNavigate={(id) => openLot(id, { review })}
+                  onClose={() => router.setParams({ lot: undefined, review: undefined })}
+                />
+              </TabBarRoom>
             ) : (
-              <EmptyState icon={Frame} title={t('lotList.pickLot')} message={t('lotList.pickLotHint')} />
+              !isEmpty && (
+                <EmptyState icon={Frame} title={t('lotList.pickLot')} message={t('lotList.pickLotHint')} />
+              )
             )}
           </View>
         )}
