@@ -4,20 +4,14 @@ const LOCK = 'art-inventory-storage';
 const tabs = new BroadcastChannel(LOCK);
 let claim: Promise<void> | undefined;
 
-function holdLock(onWaiting: () => void): Promise<void> {
-  return new Promise((held, failed) => {
-    // After a reload the lock of the page before takes a moment to go.
-    const waiting = setTimeout(onWaiting, 500);
-    navigator.locks
-      .request(LOCK, () => {
-        clearTimeout(waiting);
-        // Only unloading closes the database's files, and it frees the lock with them.
-        tabs.onmessage = () => location.reload();
-        held();
-        return new Promise(() => undefined);
-      })
-      .catch(failed);
-  });
+async function holdLock(onWaiting: () => void): Promise<void> {
+  // After a reload the lock of the page before takes a moment to go.
+  const waiting = setTimeout(onWaiting, 500);
+  await new Promise<void>((held, failed) => {
+    navigator.locks.request(LOCK, () => new Promise(() => held())).catch(failed);
+  }).finally(() => clearTimeout(waiting));
+  // Only unloading closes the database's files, and it frees the lock with them.
+  tabs.onmessage = () => location.reload();
 }
 
 // Pasting a second invitation link changes only the fragment, which the router does not follow.

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '@/constants/tokens';
 import { useAppState } from '@/hooks/useAppState';
+import { KeyboardSticky } from '@/platform/keyboard';
 import { appStore } from '@/store/appStore';
 import { noticeActions, type Toast } from '@/store/noticesSlice';
 import { Glyph } from './Glyph';
@@ -12,6 +13,8 @@ import { Type } from './Type';
 
 const SHORT_MS = 4000;
 const LONG_MS = 8000;
+
+const COLUMN = { position: 'absolute', left: 16, right: 16, alignItems: 'center', gap: 8 } as const;
 
 const dismiss = (id: string) => appStore.dispatch(noticeActions.toastDismissed(id));
 
@@ -54,14 +57,18 @@ export function ToastOutlet({ dialog }: { dialog?: string }) {
   const { toasts, floors, dialogs } = useAppState((state) => state.notices);
   const insets = useSafeAreaInsets();
   if (dialogs.at(-1) !== dialog) return null;
-  const edge = dialog
-    ? { top: insets.top + 8 }
-    : { bottom: Math.max(insets.bottom + 16, ...Object.values(floors)) };
+  const cards = toasts.map((toast) => <ToastCard key={toast.id} {...toast} />);
+  if (dialog) {
+    return (
+      <View pointerEvents="box-none" style={[COLUMN, { top: insets.top + 8 }]}>
+        {cards}
+      </View>
+    );
+  }
+  const bottom = Math.max(insets.bottom + 16, ...Object.values(floors));
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-4 items-center gap-2" style={edge}>
-      {toasts.map((toast) => (
-        <ToastCard key={toast.id} {...toast} />
-      ))}
-    </View>
+    <KeyboardSticky pointerEvents="box-none" style={[COLUMN, { bottom }]}>
+      {cards}
+    </KeyboardSticky>
   );
 }

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories cannot use imports */
 import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 import { resetLens } from './phone/camera';

@@ -1,10 +1,11 @@
 // Stand-ins for the native modules that hold or sense the phone's state.
+import initSqlJs from 'sql.js';
 import { connectionTo } from '../../support/memorySqlite';
 import { phone } from './state';
 
 let engine;
 export async function loadSqlite() {
-  engine ??= await require('sql.js')();
+  engine ??= await initSqlJs();
 }
 
 export const sqlite = {

@@ -1,10 +1,11 @@
-// Draws the app's icons: npx tsx frontend/scripts/drawIcons.mts
+// Draws the app's icons: npx tsx frontend/scripts/drawIcons.mjs
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { palette } from '../constants/tokens';
+import { palette } from '../constants/tokens.ts';
 
 /** A vase in a mitred frame, on a square of 100. */
-const emblem = (ink: string) => `
+const emblem = (ink) => `
   <g fill="none" stroke="${ink}" stroke-linejoin="round">
     <rect x="24" y="19" width="52" height="62" rx="1" stroke-width="2.4"/>
     <path d="M30 25H70V75H30ZM24 19L30 25M76 19L70 25M24 81L30 75M76 81L70 75" stroke-width="0.9"/>
@@ -14,7 +15,7 @@ const emblem = (ink: string) => `
     C38.5 43 46.7 42.5 46.7 38.5C46.7 36.5 46 35 44 34Z"/>`;
 
 const ground = `<rect width="100" height="100" fill="${palette.green}"/>`;
-const scaled = (scale: number, drawing: string) =>
+const scaled = (scale, drawing) =>
   `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">${drawing}</g>`;
 
 const PICTURES = [
