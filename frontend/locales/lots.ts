@@ -75,7 +75,6 @@ export const lots = bilingual({
       editable: 'What you type meanwhile is kept.',
       failed: 'No draft could be made for this lot.',
       alternatives: 'Other readings',
-      or: 'Or',
       retry: 'Try the draft again',
       regenerate: 'Regenerate',
       replace: {
@@ -162,7 +161,6 @@ export const lots = bilingual({
       editable: 'Ce que vous saisissez est conservé.',
       failed: 'Ce lot n’a pas pu être prérempli.',
       alternatives: 'Autres lectures',
-      or: 'Ou',
       retry: 'Relancer la description',
       regenerate: 'Régénérer',
       replace: {
