@@ -1,6 +1,6 @@
-import type { Handlers } from './handler';
+import { JsonText, type Handlers } from './handler';
 
 export const syncController: Handlers = {
-  sync: ({ user, body }, { sync }) => sync.exchange(user, body),
+  sync: async ({ user, body }, { sync }) => new JsonText(await sync.exchange(user, body)),
   renumber: ({ user, id, body }, { records }) => records.renumber(user.orgId, id, body),
 };

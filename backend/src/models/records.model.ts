@@ -1,5 +1,5 @@
 import { parentIdOf, type SyncedRecord } from '@art-inventory/core';
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database';
 import { isAmong } from './among';
 import { records } from './schema';
@@ -22,13 +22,12 @@ export function childrenOf(tx: Queries, orgId: string, parentIds: string[]): Pro
   return recordsWhere(tx, orgId, isAmong(records.parentId, parentIds));
 }
 
-export function recordsBetween(tx: Queries, orgId: string, after: number, upTo: number, limit: number) {
-  return tx
-    .select({ seq: records.seq, body: records.body })
-    .from(records)
-    .where(and(eq(records.orgId, orgId), gt(records.seq, after), lte(records.seq, upTo)))
-    .orderBy(records.seq)
-    .limit(limit);
+/** As stored JSON: a page goes to a phone as it is, and parsing it would be most of a sync's work. */
+export async function recordsBetween(tx: Queries, orgId: string, after: number, upTo: number, limit: number) {
+  const { rows } = await tx.execute<{ id: string; seq: number; json: string }>(sql`
+    select id, seq, body::text as json from ${records}
+    where org_id = ${orgId} and seq > ${after} and seq <= ${upTo} order by seq limit ${limit}`);
+  return rows;
 }
 
 /** Numbers the records from `firstSeq` on. One parameter carries them all, which is several times faster. */

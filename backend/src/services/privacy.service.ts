@@ -37,7 +37,8 @@ export function createPrivacyService({ database, files }: Foundation, purge: Pur
       const page = await database.inOrganisation(orgId, (tx) =>
         recordsBetween(tx, orgId, from, Number.MAX_SAFE_INTEGER, PAGE),
       );
-      if (page.length > 0) yield page.map(({ body }) => body).filter(({ erased }) => !erased);
+      if (page.length > 0)
+        yield page.map(({ json }) => JSON.parse(json) as SyncedRecord).filter(({ erased }) => !erased);
       after = page.at(-1)?.seq;
     }
   }

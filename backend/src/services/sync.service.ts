@@ -2,6 +2,7 @@ import {
   reconcile,
   Refusal,
   type Cursor,
+  type SyncedRecord,
   type SyncRequest,
   type SyncResponse,
   type User,
@@ -46,19 +47,19 @@ export function createSyncService({ database }: Foundation, { rewriteRecords }: 
     return { ...pushed, records: [...pushed.records, ...written] };
   }
 
-  function pull(orgId: string, { cursor, limit }: SyncRequest): Promise<Omit<SyncResponse, 'refused'>> {
+  function pull(orgId: string, { cursor, limit }: SyncRequest) {
     return database.inOrganisation(orgId, async (tx) => {
       const head = await headOf(tx, orgId);
       if (!head) throw new Refusal('unauthenticated', 'This organisation no longer exists.');
       const { counter, commit } = head;
       if (!(await isKnown(tx, orgId, head, cursor)))
-        return { restored: true, records: [], cursor: { after: 0, commit }, more: true };
+        return { restored: true, page: [], cursor: { after: 0, commit }, more: true };
       const from = cursor?.after ?? 0;
       const page = from < counter ? await recordsBetween(tx, orgId, from, counter, limit) : [];
       const after = page.length < limit ? counter : (page.at(-1)?.seq ?? from);
       return {
         restored: false,
-        records: page.map(({ body }) => body),
+        page,
         cursor: { after, commit },
         more: after < counter,
       };
@@ -66,12 +67,17 @@ export function createSyncService({ database }: Foundation, { rewriteRecords }: 
   }
 
   return {
-    /** The pull has its own transaction, so that reading a page holds up no other writer. */
-    async exchange(user: User, request: SyncRequest): Promise<SyncResponse> {
-      const pushed = await push(user, request);
-      const pulled = await pull(user.orgId, request);
-      const newest = new Map([...pushed.records, ...pulled.records].map((record) => [record.id, record]));
-      return { ...pulled, refused: pushed.refused, records: [...newest.values()] };
+    /** A `SyncResponse` as JSON. The pull has its own transaction, so that it holds up no writer. */
+    async exchange(user: User, request: SyncRequest): Promise<string> {
+      const { refused, records } = await push(user, request);
+      const { page, ...position } = await pull(user.orgId, request);
+      const newest = new Map<string, SyncedRecord | string>(records.map((record) => [record.id, record]));
+      for (const { id, json } of page) newest.set(id, json);
+      const texts = [...newest.values()].map((record) =>
+        typeof record === 'string' ? record : JSON.stringify(record),
+      );
+      const rest: Omit<SyncResponse, 'records'> = { ...position, refused };
+      return `{"records":[${texts.join()}],${JSON.stringify(rest).slice(1)}`;
     },
   };
 }
