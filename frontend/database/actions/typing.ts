@@ -23,5 +23,8 @@ export async function saveLeftoverTyping(tx: Tx): Promise<void> {
     tx,
     "kind = 'lot' AND id IN (SELECT substr(key, length('typing:') + 1) FROM settings WHERE key GLOB 'typing:*')",
   );
-  for (const lot of lots) await saveTyping(tx, lot, (await readSetting(tx, `typing:${lot.id}`)) ?? {});
+  for (const lot of lots) {
+    if (lot.erased) await keepTyping(tx, lot.id, {});
+    else await saveTyping(tx, lot, (await readSetting(tx, `typing:${lot.id}`)) ?? {});
+  }
 }

@@ -11,17 +11,18 @@ const toInventory = (params: { id: string; lot?: string; review?: string }) => r
 
 export default function LotScreen() {
   const { id, review, from } = useLocalSearchParams<{ id: string; review?: string; from?: string }>();
-  const inventoryId = useLiveQuery(async (tx) => (await readRecord(tx, 'lot', id))?.inventoryId, [id]);
+  const inventoryId = useLiveQuery(async (tx) => (await readRecord(tx, 'lot', id))?.inventoryId ?? null, [id]);
   const overCamera = from === 'camera';
   const onScreen = useIsOnScreen();
-  const besideList = useIsDesk() && onScreen && !overCamera;
+  const besideList = useIsDesk() && !overCamera && inventoryId !== null;
 
   useEffect(() => {
-    if (besideList && inventoryId) toInventory({ id: inventoryId, lot: id, review });
-  }, [besideList, inventoryId, id, review]);
+    if (besideList && onScreen && inventoryId) toInventory({ id: inventoryId, lot: id, review });
+  }, [besideList, onScreen, inventoryId, id, review]);
 
   const finish = () => (inventoryId && !overCamera ? toInventory({ id: inventoryId }) : goBack());
 
+  if (besideList) return null;
   return (
     <LotEditor
       lotId={id}

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -30,6 +31,7 @@ export function PhotoViewer({ photos, startAt, onClose }: PhotoViewerProps) {
 
   return (
     <Modal visible aria-label={position} statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
+      <StatusBar style="light" />
       {/* On Android a modal is another window, which gestures reach only through a root of its own. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
         <View testID="photo-viewer" className="flex-1 bg-ink">
