@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { codeOf } from '../config/log';
 import type { FileStore } from './fileStore';
@@ -13,6 +13,31 @@ async function syncFolder(folder: string): Promise<void> {
   if (process.platform === 'win32') return;
   const handle = await open(folder, 'r');
   await handle.sync().finally(() => handle.close());
+}
+
+const SYNC_EVERY_BYTES = 16 * 2 ** 20;
+
+/** Syncs as it goes: one flush of gigabytes at the end would hold up the database's commits behind it. */
+async function writeDurably(file: string, chunks: Uint8Array[] | AsyncIterable<Uint8Array>): Promise<void> {
+  const handle = await open(file, 'w', 0o600);
+  let unsynced = 0;
+  let syncing: Promise<void> | undefined;
+  try {
+    for await (const chunk of chunks) {
+      await handle.writeFile(chunk);
+      unsynced += chunk.length;
+      if (unsynced < SYNC_EVERY_BYTES) continue;
+      unsynced = 0;
+      await syncing;
+      syncing = handle.datasync();
+      // Its failure is thrown where it is next awaited.
+      syncing.catch(() => undefined);
+    }
+    await syncing;
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
 }
 
 export function createDiskStore(root: string): FileStore {
@@ -45,7 +70,7 @@ export function createDiskStore(root: string): FileStore {
       if ('on' in content) content.on('error', () => undefined);
       await makeFolder(path.dirname(file));
       try {
-        await writeFile(unfinished, content, { mode: 0o600, flush: true });
+        await writeDurably(unfinished, content instanceof Uint8Array ? [content] : content);
         await rename(unfinished, file);
       } catch (error) {
         await rm(unfinished, { force: true });
