@@ -162,9 +162,8 @@ for (const [kind, load] of [
         };
         expect.soft({ format, width, height, exif, xmp }, `${name}, ${copy}`).toEqual(expected);
         if (!corners) continue;
-        const errors = (await cornersOf(jpeg, scale))
-          .flat()
-          .map((value, channel) => Math.abs(value - corners.flat()[channel]));
+        const found = (await cornersOf(jpeg, scale)).flat();
+        const errors = corners.flat().map((value, channel) => Math.abs(value - found[channel]));
         // A thumbnail's pixel averages a patch, which in a photograph is not one colour.
         const allowed = tolerance * (scale < 1 && kind === 'real' ? 3 : 1);
         expect.soft(Math.max(...errors), `${name}, ${copy}`).toBeLessThanOrEqual(allowed);

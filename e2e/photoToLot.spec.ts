@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { modelMissing } from '../backend/test/drafting/realModel';
 import { drawnVase, expect, seedInventory, test } from './support';
 import { button, shoot } from './support/capture';
@@ -11,7 +11,11 @@ const SUBJECTS = [
   { kind: 'a drawn vase', picture: drawnVase, title: /vase/i, category: /Ceramics/ },
   {
     kind: 'a real table',
-    picture: () => readFile(`${SAMPLE_PHOTOS}objects/0003.jpg`),
+    // The fake camera shows black for a picture with an odd side.
+    picture: () =>
+      sharp(`${SAMPLE_PHOTOS}objects/0003.jpg`)
+        .resize(1280, 960, { fit: 'contain', background: 'white' })
+        .toBuffer(),
     title: /table|stand/i,
     category: /Furniture/,
     isSample: true,

@@ -17,6 +17,7 @@ const LANDSCAPE_CORNERS = [
   [45, 63, 63],
   [29, 28, 26],
 ];
+const WHITE = [255, 255, 255];
 const GPS = {
   IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 30/1' },
   IFD2: { BodySerialNumber: 'SN-000111' },
@@ -72,7 +73,8 @@ const VARIANTS: Variant[] = [
     name: 'alpha.png',
     size: [2048, 2048],
     draw: () => quarters(2400, 2400, { transparent: true }),
-    corners: Array(4).fill([255, 255, 255]),
+    corners: Array(5).fill(WHITE),
+    realCorners: [...CORNERS, WHITE],
   },
   { name: 'lossy.webp', size: [2048, 1536], draw: () => quarters(2560, 1920) },
   {
@@ -128,12 +130,18 @@ export function realVariants() {
   );
 }
 
-/** The colour 20 px in from each corner, or as far in on a thumbnail. */
+/** The colour 20 px in from each corner, then from the middle of the top edge; as far in on a thumbnail. */
 export async function cornersOf(jpeg: Buffer, scale = 1): Promise<number[][]> {
   const { data, info } = await sharp(jpeg).toColourspace('srgb').raw().toBuffer({ resolveWithObject: true });
   const inset = Math.round(20 * scale);
-  return [0, 1, 2, 3].map((index) => {
-    const [x, y] = [index % 2 ? info.width - 1 - inset : inset, index >> 1 ? info.height - 1 - inset : inset];
+  const [right, bottom] = [info.width - 1 - inset, info.height - 1 - inset];
+  return [
+    [inset, inset],
+    [right, inset],
+    [inset, bottom],
+    [right, bottom],
+    [info.width >> 1, inset],
+  ].map(([x, y]) => {
     const at = (y * info.width + x) * info.channels;
     return [...data.subarray(at, at + 3)];
   });

@@ -56,7 +56,8 @@ export const gallery = bilingual({
     tooLarge: 'Over {{limit}} megapixels, so left out: {{names}}',
     notCopied_one: 'The import stopped before this photo. Pick it again: {{names}}',
     notCopied_other: 'The import stopped before {{count}} photos. Pick them again: {{names}}',
-    postponed: 'Some photos are saved but cannot be shown yet. They will be prepared once you are online.',
+    postponed:
+      'Some photos are saved but not ready yet. The app keeps trying: check your connection and free space.',
     failed: 'The gallery could not be opened. Please try again.',
     denied: {
       title: 'Photo access is off',
@@ -119,7 +120,7 @@ export const gallery = bilingual({
     notCopied_one: 'L’import s’est arrêté avant cette photo. Choisissez-la de nouveau : {{names}}',
     notCopied_other: 'L’import s’est arrêté avant {{count}} photos. Choisissez-les de nouveau : {{names}}',
     postponed:
-      'Des photos sont enregistrées mais pas encore visibles. Elles seront préparées au retour de la connexion.',
+      'Des photos sont enregistrées mais pas encore prêtes. L’application réessaie : vérifiez la connexion et l’espace libre.',
     failed: 'La galerie n’a pas pu s’ouvrir. Veuillez réessayer.',
     denied: {
       title: 'L’accès aux photos est désactivé',

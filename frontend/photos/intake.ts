@@ -4,7 +4,6 @@
  */
 import { v7 as newId } from 'uuid';
 import type { Pool } from '@/api/pool';
-import { TooManyPhotos } from '@/database/actions/photoFiles';
 import { countUnreduced, photosToReduce } from '@/database/actions/reductions';
 import { discardFromTray, putInTray } from '@/database/actions/trays';
 import { roomIn, type Tray } from '@/database/queries/trays';
@@ -31,6 +30,7 @@ export class Intake {
   private readonly copier: Copier;
   private readonly reducer: Reducer;
   private readonly sweeper: Pool<string[]>;
+  private readonly shotsComing = new Set<string>();
   private readonly listeners = new Set<() => void>();
   private readonly ready: Promise<void>;
   private readonly recovered: Promise<void>;
@@ -40,8 +40,9 @@ export class Intake {
   constructor(private readonly parts: IntakeParts) {
     const moved = () => void this.moved().catch(this.report);
     this.copier = new Copier(parts, { onCopied: moved, roomFreed: () => this.reducer.pool.settled() });
-    this.reducer = new Reducer(parts, { notOnShelf: () => this.copier.waitingIds(), onSettled: moved });
-    this.sweeper = createSweeper(parts, () => [...this.reducer.underWay, ...this.copier.waitingIds()]);
+    const notOnShelf = () => [...this.shotsComing, ...this.copier.waitingIds()];
+    this.reducer = new Reducer(parts, { notOnShelf, onSettled: moved });
+    this.sweeper = createSweeper(parts, () => [...this.reducer.underWay, ...notOnShelf()]);
     this.unsubscribe = parts.store.subscribe(() => this.sweeper.wake());
     this.ready = mendAfterKill(parts)
       .catch(this.report)
@@ -53,22 +54,30 @@ export class Intake {
     this.recovered = this.recoverPick().catch(this.report);
   }
 
-  /** Resolves once the shot would survive a kill. Throws `TooManyPhotos`. */
-  async keepShot(tray: Tray, file: LooseFile): Promise<void> {
+  /**
+   * Gives the shot's id once it would survive a kill. Its row is written while the camera works.
+   * Throws `TooManyPhotos`.
+   */
+  async keepShot(tray: Tray, shoot: () => Promise<LooseFile>): Promise<string> {
     const { shelf, store } = this.parts;
     const id = newId();
     await this.ready;
-    await shelf.keep(id, 'original', file);
+    this.shotsComing.add(id);
+    const steps = await Promise.allSettled([
+      shoot().then((file) => shelf.keep(id, 'original', file)),
+      store.write((tx) => putInTray(tx, tray, [{ id, name: null, fingerprint: null, lotKey: null }])),
+    ]);
     try {
-      await store.write(async (tx) => {
-        if ((await roomIn(tx, tray)) === 0) throw new TooManyPhotos();
-        await putInTray(tx, tray, [{ id, name: null, fingerprint: null, lotKey: null }]);
-      });
-    } catch (error) {
+      const failure = steps.find((step) => step.status === 'rejected');
+      if (!failure) return id;
       await shelf.remove(id, 'original');
-      throw error;
+      await this.discard([id]);
+      throw failure.reason;
+    } finally {
+      this.shotsComing.delete(id);
+      this.reducer.pool.wake();
+      this.sweeper.wake();
     }
-    this.reducer.pool.wake();
   }
 
   /** Opens the gallery. Give what it returns to `admit`. */

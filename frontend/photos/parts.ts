@@ -8,7 +8,7 @@ export type IntakeNotice =
   | { kind: 'unreadable'; names: (string | null)[] }
   | { kind: 'too_large'; names: string[] }
   /** The app was closed, or the disk filled, before these picked files had been copied. */
-  | { kind: 'not_copied'; names: (string | null)[] }
+  | { kind: 'not_copied'; names: string[] }
   /** The decoder could not start; a browser fetches that for HEIC when it first needs it. */
   | { kind: 'postponed' }
   | { kind: 'over_cap'; count: number }

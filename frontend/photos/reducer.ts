@@ -65,7 +65,8 @@ export class Reducer {
       const reduced = original && (await darkroom.reduce(original).catch(() => 'later' as const));
       if (reduced === 'later') await this.postpone(id, attempts);
       else if (reduced) await this.keep(id, reduced);
-      else if (await store.write((tx) => abandonPhoto(tx, id))) this.unreadable.push(name);
+      // A decoder that is short of memory fails in the same way, so a first failure is tried again.
+      else if (attempts > 0 && (await store.write((tx) => abandonPhoto(tx, id)))) this.unreadable.push(name);
     } catch (error) {
       await store.write((tx) => setAttempts(tx, id, attempts), QUIET);
       throw error;

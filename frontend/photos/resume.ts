@@ -13,8 +13,10 @@ export async function mendAfterKill({ store, shelf, onNotice }: IntakeParts): Pr
     await store.write(async (tx) => {
       for (const { id } of lost) await abandonPhoto(tx, id);
     });
-    onNotice({ kind: 'not_copied', names: lost.map(({ name }) => name) });
   }
+  // A shot without a file was never confirmed: the shutter had not come back.
+  const names = lost.flatMap(({ name }) => name ?? []);
+  if (names.length > 0) onNotice({ kind: 'not_copied', names });
   const lotIds = await store.read((tx) => lotsWithTrays(tx));
   for (const ownerId of lotIds) await store.write((tx) => emptyIntoLot(tx, { kind: 'lot', ownerId }));
 }

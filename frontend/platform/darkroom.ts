@@ -29,7 +29,7 @@ const MAY_BE_TRANSPARENT = /^(?:.PNG.{21}[\x03\x04\x06]|RIFF.{4}WEBPVP8[XL]|GIF8
  * Android's JPEG encoder turns transparency black, and the manipulator cannot draw on white. Such a
  * picture stays WebP on the phone, and the server makes the JPEG.
  */
-function formatFor(uri: string): SaveFormat {
+export function formatFor(uri: string): SaveFormat {
   if (Platform.OS !== 'android') return SaveFormat.JPEG;
   const header = String.fromCharCode(...readRange(uri, { start: 0, length: 26 }));
   return MAY_BE_TRANSPARENT.test(header) ? SaveFormat.WEBP : SaveFormat.JPEG;

@@ -18,10 +18,11 @@ import { Viewfinder } from './Viewfinder';
 /** Photographs an inventory's next lots or, with `lotId`, more views of one lot. */
 export function CaptureScreen({ inventoryId, lotId }: { inventoryId: string; lotId?: string }) {
   const camera = useRef<CameraHandle>(null);
+  const finishing = useRef(false);
   const [cameraState, setCameraState] = useState<CameraState>({ is: 'starting' });
   const [flash, setFlash] = useState<Flash>('off');
   const [leaving, setLeaving] = useState<{ goOn: () => void }>();
-  const { tray, burst, shooting, shoot, close, discard } = useBurst(inventoryId, lotId, camera);
+  const { tray, burst, shooting, shoot, close, nextLot, discard } = useBurst(inventoryId, lotId, camera);
   const shots = burst?.shots ?? [];
   const leave = useLeaveGuard(shots.length > 0, (goOn) => setLeaving({ goOn }));
   const picksJoinBurst = shots.length > 0 || !!lotId;
@@ -31,9 +32,12 @@ export function CaptureScreen({ inventoryId, lotId }: { inventoryId: string; lot
   });
 
   async function finish() {
+    if (finishing.current) return;
+    finishing.current = true;
     const lot = await close();
-    if (lot) leave(() => router.replace(`/lots/${lot.id}`));
-    else if (lot === null) leave(lotId ? goBack : () => router.dismissTo(`/inventories/${inventoryId}`));
+    if (lot === undefined) finishing.current = false;
+    else if (lot) leave(() => router.replace(`/lots/${lot.id}`));
+    else leave(lotId ? goBack : () => router.dismissTo(`/inventories/${inventoryId}`));
   }
 
   if (burst === undefined) return <Spinner />;
@@ -67,7 +71,7 @@ export function CaptureScreen({ inventoryId, lotId }: { inventoryId: string; lot
         picking={gallery.busy}
         onShoot={() => void shoot()}
         onGallery={gallery.pick}
-        onNextLot={lotId ? undefined : () => void close()}
+        onNextLot={lotId ? undefined : () => void nextLot()}
         onDone={() => void finish()}
       />
       {leaving && (

@@ -1,7 +1,7 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -32,11 +32,15 @@ export function Viewfinder({ camera, state, onState, flash, shooting, children }
   useEffect(() => () => onState({ is: 'starting' }), [onState, onScreen, attempt]);
 
   const step = Math.round(zoom * (ZOOM_STEPS - 1));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange }) =>
-      setZoom((before) => Math.min(1, Math.max(0, before + Math.log2(scaleChange) / 2))),
-    );
+  const pinch = useMemo(
+    () =>
+      Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ scaleChange }) =>
+          setZoom((before) => Math.min(1, Math.max(0, before + Math.log2(scaleChange) / 2))),
+        ),
+    [],
+  );
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -30,12 +30,19 @@ export function useGallery(tray: Tray, { takesDrops = false, onward = 'push' }: 
   const { defaultCurrency } = usePreferences();
   const [busy, setBusy] = useState(false);
 
+  const navigation = useNavigation();
+
+  /** Unless the person has gone elsewhere meanwhile. */
+  function goTo(path: string) {
+    if (onward !== 'stay' && navigation.isFocused()) router[onward](path);
+  }
+
   async function take(files: PickedFile[]) {
     const [photoId] = await intake.admit(tray, files);
     if (!photoId || tray.kind !== 'import' || onward === 'stay') return;
     const inventoryId = tray.ownerId;
     const waiting = await store.read((tx) => photosIn(tx, tray));
-    if (waiting.length > 1) return router[onward](`/inventories/${inventoryId}/import`);
+    if (waiting.length > 1) return goTo(`/inventories/${inventoryId}/import`);
     // An unreadable file must make no lot.
     await intake.reduced(tray, photoId);
     const earlier = waiting[0]?.alreadyInLot;
@@ -43,7 +50,7 @@ export function useGallery(tray: Tray, { takesDrops = false, onward = 'push' }: 
     if (!lot) return;
     drafts.hurry(lot.id);
     if (earlier) showToast({ message: t('gallery.alreadyIn', { number: earlier }) });
-    router[onward](`/lots/${lot.id}`);
+    goTo(`/lots/${lot.id}`);
   }
 
   async function explainDenial() {
@@ -63,7 +70,9 @@ export function useGallery(tray: Tray, { takesDrops = false, onward = 'push' }: 
   const onScreen = useIsOnScreen();
   const hovering = useFileDrop(takesDrops && onScreen ? receive : undefined);
   return {
-    pick: () => void receive(intake.pick(tray)),
+    pick() {
+      if (!busy) void receive(intake.pick(tray));
+    },
     /** From the tap until the photos are in. */
     busy,
     veil: hovering && <DropVeil />,

@@ -1,11 +1,12 @@
 /* From trays to lots. */
-import type { Lot } from '@art-inventory/core';
+import { LIMITS, type Lot } from '@art-inventory/core';
 import { nextLotNumber } from '../numbers';
 import { readRecord } from '../records';
-import { lotsHolding, photosIn, splitIntoLots, type Tray, type TrayPhoto } from '../queries/trays';
+import { lotsHolding, photosIn, roomIn, splitIntoLots, type Tray, type TrayPhoto } from '../queries/trays';
 import { readSetting, writeSetting } from '../settings';
 import { EACH, insertRows, type Tx } from '../tx';
 import { createLots } from './lots';
+import { TooManyPhotos } from './photoFiles';
 import { addPhotos } from './photos';
 
 export type ImportMode = 'split' | 'single' | 'each';
@@ -13,13 +14,17 @@ type MadeLot = Pick<Lot, 'id' | 'lotNumber'>;
 
 const idsOf = (photos: { id: string }[]) => JSON.stringify(photos.map(({ id }) => id));
 
+/** Throws `TooManyPhotos`. */
 export async function putInTray(
   tx: Tx,
   tray: Tray,
   photos: Pick<TrayPhoto, 'id' | 'name' | 'fingerprint' | 'lotKey'>[],
 ): Promise<void> {
-  if (tray.kind === 'burst' && (await readRecord(tx, 'inventory', tray.ownerId))) {
-    await writeSetting(tx, `burstNumber:${tray.ownerId}`, await burstNumber(tx, tray.ownerId));
+  const room = await roomIn(tx, tray);
+  if (photos.length > room) throw new TooManyPhotos();
+  const opensBurst = tray.kind === 'burst' && room === LIMITS.photosPerLot;
+  if (opensBurst && (await readRecord(tx, 'inventory', tray.ownerId))) {
+    await writeSetting(tx, `burstNumber:${tray.ownerId}`, await nextLotNumber(tx, tray.ownerId));
   }
   const held = tray.kind === 'import' ? await lotsHolding(tx, tray.ownerId, photos) : undefined;
   const urgent = Number(tray.kind !== 'import' || photos.length === 1);
@@ -37,12 +42,6 @@ export async function putInTray(
       urgent,
     ]),
   );
-}
-
-/** The number that an inventory's open burst will get. */
-export async function burstNumber(tx: Tx, inventoryId: string): Promise<number> {
-  const isOpen = (await photosIn(tx, { kind: 'burst', ownerId: inventoryId })).length > 0;
-  return (isOpen && (await readSetting(tx, `burstNumber:${inventoryId}`))) || nextLotNumber(tx, inventoryId);
 }
 
 /** Those that are still to be reduced keep their row, with no tray. */

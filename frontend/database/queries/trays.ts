@@ -2,7 +2,10 @@ import { firstFreeNumber, joinRuns, LIMITS, type Estimate, type Inventory } from
 import type { NewPhoto } from '../actions/photoFiles';
 import { claimedNumbers, nextLotNumber } from '../numbers';
 import { BODY } from '../records';
+import { readSetting } from '../settings';
 import { EACH, type Tx } from '../tx';
+import { readInventory } from './inventories';
+import { readLot } from './lots';
 
 /**
  * Where photos wait before they join a lot. A `burst` is the camera's, for an inventory's next lot or
@@ -114,4 +117,20 @@ export async function comingNumbers(tx: Tx, inventory: Inventory, count: number)
   const numbers = [await nextLotNumber(tx, inventory.id)];
   while (numbers.length < count) numbers.push(firstFreeNumber(taken, (numbers.at(-1) ?? 0) + 1));
   return numbers;
+}
+
+/** What the camera shows. Null once the inventory, or the lot that the burst is for, has been deleted. */
+export async function readBurst(tx: Tx, inventoryId: string, tray: Tray) {
+  const inventory = await readInventory(tx, inventoryId);
+  if (!inventory) return null;
+  const shots = await photosIn(tx, tray);
+  const burst = { inventoryName: inventory.name, shots, numberAfter: undefined };
+  if (tray.ownerId !== inventoryId) {
+    const lotNumber = (await readLot(tx, tray.ownerId))?.lot.lotNumber;
+    return lotNumber ? { ...burst, lotNumber, isFull: (await roomIn(tx, tray)) === 0 } : null;
+  }
+  const [first = 1, second] = await comingNumbers(tx, inventory, 2);
+  const lotNumber = (shots.length > 0 && (await readSetting(tx, `burstNumber:${inventoryId}`))) || first;
+  const numberAfter = lotNumber === first ? second : first;
+  return { ...burst, lotNumber, numberAfter, isFull: shots.length >= LIMITS.photosPerLot };
 }

@@ -4,7 +4,17 @@ import { router } from 'expo-router';
 import { AppState, Linking, Platform } from 'react-native';
 import { readLot } from '@/database/queries/lots';
 import { FIXED_DRAFTS } from '../support/memoryServer';
-import { addInventory, launchSignedIn, pass, restartApp, server, setOnline, tap, workspace } from './app';
+import {
+  addInventory,
+  launchSignedIn,
+  pass,
+  phone,
+  restartApp,
+  server,
+  setOnline,
+  tap,
+  workspace,
+} from './app';
 import { haptics, lens, readPicture } from './phone/camera';
 
 async function openInventory(screenName = '') {
@@ -212,4 +222,17 @@ test('photos still load after the documents folder has moved', async () => {
   await setOnline(true);
   await expectUploads(1);
   document.mockRestore();
+});
+
+test('on a full disk, Next lot says so and the shots come back', async () => {
+  await openInventory('/capture');
+  await shoot(2);
+  await waitFor(() => expect(shelved('original')).toEqual([]));
+  phone.diskFull = true;
+  await tap('Next lot');
+  expect(await screen.findByText(/This device is full/)).toBeOnTheScreen();
+  expect(screen.getByText('Lot 1')).toBeOnTheScreen();
+  phone.diskFull = false;
+  await tap('Next lot');
+  await expectUploads(2);
 });

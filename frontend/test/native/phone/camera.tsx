@@ -1,4 +1,5 @@
 // Stand-ins for the camera, the picker and the image manipulator. A picture is a small file that states its size.
+import { Directory, File, Paths } from 'expo-file-system';
 import { createElement, useEffect, useImperativeHandle } from 'react';
 
 const fresh = () => ({
@@ -21,7 +22,6 @@ export const resetLens = () => Object.assign(lens, fresh());
 
 let written = 0;
 export function writePicture(folderName, { header = '', ...picture }) {
-  const { Directory, File, Paths } = require('expo-file-system');
   const folder = new Directory(Paths.cache, folderName);
   folder.create({ intermediates: true, idempotent: true });
   const file = new File(folder, `${++written}.jpg`);
@@ -31,7 +31,6 @@ export function writePicture(folderName, { header = '', ...picture }) {
 }
 
 export function readPicture(uri) {
-  const { File } = require('expo-file-system');
   return JSON.parse(String.fromCharCode(...new File(uri).bytesSync().slice(32, 232)));
 }
 
