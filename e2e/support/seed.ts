@@ -1,6 +1,7 @@
 import type { InventoryFields, LotFields } from '@art-inventory/core';
 import { v7 as newId } from 'uuid';
 import type { Client } from '../../backend/test/support';
+import { ESTATE_A } from '../../core/test/estateA';
 import { drawnVase } from './pictures';
 
 /** `photos` is a number of drawn pictures, or the pictures themselves. */
@@ -48,17 +49,8 @@ export async function seedInventory(
       (picture) => ({ id: newId(), picture }),
     ),
   }));
-  const blank = {
-    name: 'Estate A',
-    type: 'client',
-    clientName: null,
-    saleRef: null,
-    location: null,
-    date: '2026-03-12',
-    notes: '',
-  };
   await sendChanges(member, [
-    { kind: 'inventory', recordId: id, creates: true, fields: { ...blank, ...details } },
+    { kind: 'inventory', recordId: id, creates: true, fields: { ...ESTATE_A, ...details } },
     ...made.flatMap((lot, index) => [
       {
         kind: 'lot',

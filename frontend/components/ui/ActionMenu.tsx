@@ -9,7 +9,7 @@ import { IconDisc } from './IconDisc';
 import { Tap } from './Tap';
 import { Type } from './Type';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   icon: LucideIcon;
   onPress: () => void;

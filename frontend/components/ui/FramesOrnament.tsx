@@ -15,10 +15,10 @@ export function FramesOrnament() {
     <View aria-hidden pointerEvents="none" className="absolute right-0 top-0">
       <Svg width={164} height={96} viewBox="0 0 164 96">
         <G fill={palette.page} stroke={palette.gold} strokeWidth={0.8} strokeOpacity={0.6}>
-          <Ellipse cx={34} cy={52} rx={19} ry={24} />
-          <Ellipse cx={34} cy={52} rx={15} ry={20} />
-          <Path d={frame(46, 10, 106, 84, 7)} />
-          <Path d={frame(94, 44, 148, 84, 5)} />
+          <Path d={frame(40, 10, 102, 84, 7)} />
+          <Path d={frame(92, 44, 148, 84, 5)} />
+          <Ellipse cx={36} cy={61} rx={18} ry={23} />
+          <Ellipse cx={36} cy={61} rx={14} ry={19} />
         </G>
       </Svg>
     </View>

@@ -13,8 +13,8 @@ export function Section({ title, aside, children, className = '', ...view }: Sec
   return (
     <View className={`gap-3 rounded-card border border-outline bg-page p-4 ${className}`} {...view}>
       {title !== undefined && (
-        <View className="flex-row items-center gap-2">
-          <Type role="heading" aria-level={2} variant="card" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Type role="heading" aria-level={2} variant="card" className="shrink grow">
             {title}
           </Type>
           {aside}

@@ -25,7 +25,7 @@ const TONES = {
   warning: 'text-warning',
   danger: 'text-danger',
 };
-export type Tone = keyof typeof TONES;
+type Tone = keyof typeof TONES;
 
 interface TypeProps extends TextProps {
   variant?: keyof typeof VARIANTS;

@@ -11,6 +11,7 @@ import { appStore } from '@/store/appStore';
 import { writeNote } from '@/store/deviceNotes';
 import { noticeActions } from '@/store/noticesSlice';
 import { currentWorkspace, stopSession } from '@/store/session';
+import { ESTATE_A } from '../../../core/test/estateA';
 import { MemoryServer } from '../support/memoryServer';
 import { phone, resetPhone } from './phone/state';
 
@@ -79,18 +80,10 @@ export async function setOnline(online: boolean) {
 
 /** Makes an inventory on the phone, with a lot without photos for each set of fields. */
 export function addInventory({ lots = [], ...details }: { lots?: object[]; [field: string]: unknown } = {}) {
-  const blank = {
-    name: 'Estate A',
-    type: 'client',
-    clientName: null,
-    saleRef: null,
-    location: null,
-    notes: '',
-  };
   const wanted = lots.map((fields) => ({ photos: [], fields: { currency: 'EUR', ...fields } }));
   return act(() =>
     workspace().store.write(async (tx) => {
-      const id = await createInventory(tx, { ...blank, date: '2026-03-12', ...details });
+      const id = await createInventory(tx, { ...ESTATE_A, ...details });
       return { id, lotIds: (await createLots(tx, id, wanted)).map((lot) => lot.id) };
     }),
   );
