@@ -3,6 +3,7 @@ import { InvalidArgumentError, type Command } from 'commander';
 import type { z } from 'zod';
 import { readSettings, type Settings } from '../config/env';
 import { operate } from '../operator/channel';
+import { settingsOfExistingSite } from './existingSite';
 
 const readWith = (schema: z.ZodType<string>, rule: string) => (typed: string) => {
   const { data } = schema.safeParse(typed);
@@ -41,7 +42,7 @@ export function addAccountCommands(program: Command): void {
     .description('print a code that sets a new password')
     .requiredOption('--email <address>', 'whose password', readEmail)
     .action(async ({ email }: { email: string }) => {
-      const settings = readSettings();
+      const settings = settingsOfExistingSite();
       printCode('Password reset', await operate(settings, 'resetPassword', { email }), settings);
     });
 }

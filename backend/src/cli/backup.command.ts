@@ -1,22 +1,15 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import type { Command } from 'commander';
 import { restore } from '../backup/restore';
 import { readSettings } from '../config/env';
 import { operate } from '../operator/channel';
+import { settingsOfExistingSite } from './existingSite';
 import { newFile, typedPath } from './paths';
 import { withProgress } from './progress';
 
 const photosIn = (count: number) => `${count} ${count === 1 ? 'photo' : 'photos'}`;
 
 async function backUpTo(destination: string): Promise<void> {
-  const settings = readSettings();
-  // Opening it would make an empty database, and a backup of that looks like success.
-  if (!settings.DATABASE_URL && !fs.existsSync(path.join(settings.DATA_DIR, 'database'))) {
-    throw new Error(
-      `There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
-    );
-  }
+  const settings = settingsOfExistingSite();
   const file = newFile(destination, `art-inventory-${new Date().toISOString().replace(/:|\.\d+/g, '')}.zip`);
   const { photos, missingPhotos, bytes } = await withProgress((show) =>
     operate(settings, 'backUp', { file }, show),
