@@ -159,3 +159,12 @@ export async function ownLotSince(tx: Tx, inventoryId: string, mark: string): Pr
   );
   return row?.id;
 }
+
+export type RoughSize = 'empty' | 'short' | 'long';
+
+/** Without counting them all. The end of a short list is a flick away. */
+export async function roughSize(tx: Tx, inventoryId: string): Promise<RoughSize> {
+  const { length } = await tx.all('SELECT 1 FROM lot_index WHERE inventory_id = ? LIMIT 13', inventoryId);
+  if (length === 0) return 'empty';
+  return length < 13 ? 'short' : 'long';
+}

@@ -1,59 +1,41 @@
-import { formatDecimal, readAmount } from '@art-inventory/core';
-import { useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
-import { Field } from '@/components/ui/Field';
 import { Labelled } from '@/components/ui/Labelled';
 import { categoriesIn } from '@/database/queries/lots';
 import { totalsByRoom } from '@/database/queries/totals';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useLocale } from '@/hooks/usePreferences';
-import { filterGroups } from './filterOptions';
-import type { LotFilterState } from './useLotFilter';
+import { EstimateRange } from './EstimateRange';
+import { filterGroups, type FilterOption } from './filterOptions';
+import type { Choices, Choose } from './useLotFilter';
 
-interface BoundProps {
-  label: string;
-  initial?: number;
-  error?: string;
-  onChange: (amount: number | undefined) => void;
-}
-
-/** Text that is not an amount sets no bound, and says why. */
-function EstimateBound({ label, initial, error, onChange }: BoundProps) {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const [text, setText] = useState(initial === undefined ? '' : formatDecimal(initial, locale));
-  const read = readAmount(text, locale);
-  return (
-    <Field
-      label={label}
-      value={text}
-      inputMode="decimal"
-      error={read.ok ? error : t(`typing.${read.cause}`)}
-      onChangeText={(typed) => {
-        const amount = readAmount(typed, locale);
-        setText(typed);
-        onChange((amount.ok ? amount.value : null) ?? undefined);
-      }}
-      className="min-w-32 flex-1"
-    />
-  );
-}
+/** Of some forty chips, a tap draws one again. What `toggled` does follows from the other two props. */
+const OptionChip = memo(
+  function OptionChip({ label, chosen, toggled, choose }: FilterOption & { choose: Choose }) {
+    return <Chip label={label} chosen={chosen} onPress={() => choose(toggled)} />;
+  },
+  (before, after) => before.label === after.label && before.chosen === after.chosen,
+);
 
 interface FilterDialogProps {
   inventoryId: string;
-  state: LotFilterState;
+  choices: Choices;
+  choose: Choose;
+  clearChoices: () => void;
   matches: number;
   onClose: () => void;
 }
 
 /** Each choice applies at once, and the button counts what is left. */
-export function FilterDialog({
+export const FilterDialog = memo(function FilterDialog({
   inventoryId,
-  state: { choices, choose, clearChoices },
+  choices,
+  choose,
+  clearChoices,
   matches,
   onClose,
 }: FilterDialogProps) {
@@ -73,13 +55,12 @@ export function FilterDialog({
     groups[group].length > 0 && (
       <Labelled label={t(`lotList.filters.${group}`)}>
         <View className="-my-1 flex-row flex-wrap gap-x-2">
-          {groups[group].map(({ label, chosen, toggled }) => (
-            <Chip key={label} label={label} chosen={chosen} onPress={() => choose(toggled)} />
+          {groups[group].map((option) => (
+            <OptionChip key={option.label} {...option} choose={choose} />
           ))}
         </View>
       </Labelled>
     );
-  const reversed = (choices.estimateTo ?? Infinity) < (choices.estimateFrom ?? 0);
   const clear = () => {
     clearChoices();
     onClose();
@@ -101,19 +82,7 @@ export function FilterDialog({
         </>
       }
     >
-      <View className="flex-row flex-wrap gap-3">
-        <EstimateBound
-          label={t('lotList.filters.from')}
-          initial={choices.estimateFrom}
-          onChange={(estimateFrom) => choose({ estimateFrom })}
-        />
-        <EstimateBound
-          label={t('lotList.filters.to')}
-          initial={choices.estimateTo}
-          error={reversed ? t('lotList.filters.reversed') : undefined}
-          onChange={(estimateTo) => choose({ estimateTo })}
-        />
-      </View>
+      <EstimateRange from={choices.estimateFrom} to={choices.estimateTo} choose={choose} />
       {chips('category')}
       {chips('status')}
       {chips('condition')}
@@ -121,4 +90,4 @@ export function FilterDialog({
       {chips('waiting')}
     </Dialog>
   );
-}
+});

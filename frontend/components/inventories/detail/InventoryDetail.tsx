@@ -6,16 +6,15 @@ import { View } from 'react-native';
 import { LotEditor } from '@/components/lots/LotEditor';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { readInventory } from '@/database/queries/inventories';
+import { roughSize } from '@/database/queries/lots';
 import { writeSetting } from '@/database/settings';
 import { TabBarRoom } from '@/hooks/useBottomClearance';
 import { useIsDesk } from '@/hooks/useIsDesk';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useWrite } from '@/hooks/useWrite';
 import { MissingInventory } from '../MissingInventory';
-import type { OpenLot } from './LotBrowser';
+import type { OpenLot } from './LotList';
 import { LotsPage } from './LotsPage';
-import { narrows, useLotFilter } from './useLotFilter';
-import { useLotListing } from './useLotListing';
 
 interface InventoryDetailProps {
   inventoryId: string;
@@ -28,9 +27,14 @@ export function InventoryDetail({ inventoryId, lotId, review }: InventoryDetailP
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const write = useWrite();
-  const inventory = useLiveQuery((tx) => readInventory(tx, inventoryId), [inventoryId]);
-  const state = useLotFilter();
-  const listing = useLotListing(inventoryId, state.filter);
+  const { inventory, size } =
+    useLiveQuery(
+      async (tx) => ({
+        inventory: await readInventory(tx, inventoryId),
+        size: await roughSize(tx, inventoryId),
+      }),
+      [inventoryId],
+    ) ?? {};
 
   const exists = Boolean(inventory);
   useFocusEffect(
@@ -48,15 +52,14 @@ export function InventoryDetail({ inventoryId, lotId, review }: InventoryDetailP
   );
 
   if (inventory === null) return <MissingInventory />;
-  if (!inventory || !listing.held) return <View className="flex-1 bg-page" />;
+  if (!inventory || !size) return <View className="flex-1 bg-page" />;
 
-  const isEmpty = listing.length === 0 && !narrows(listing.held.filter);
   const openLotId = isDesk ? lotId : undefined;
   return (
     <View className="flex-1 bg-page">
       <View className="w-full max-w-desk flex-1 flex-row self-center">
         <View className={isDesk ? 'w-[420px] border-r border-outline' : 'flex-1'}>
-          <LotsPage {...{ inventory, state, listing, isEmpty, openLotId }} onOpen={openLot} />
+          <LotsPage {...{ inventory, size, openLotId }} onOpen={openLot} />
         </View>
         {isDesk && (
           <View className="flex-1">
@@ -72,7 +75,7 @@ export function InventoryDetail({ inventoryId, lotId, review }: InventoryDetailP
                 />
               </TabBarRoom>
             ) : (
-              !isEmpty && (
+              size !== 'empty' && (
                 <EmptyState icon={Frame} title={t('lotList.pickLot')} message={t('lotList.pickLotHint')} />
               )
             )}

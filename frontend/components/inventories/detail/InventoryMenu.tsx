@@ -7,6 +7,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
+import type { RoughSize } from '@/database/queries/lots';
 import { readSetting, writeSetting } from '@/database/settings';
 import { useAppState } from '@/hooks/useAppState';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -15,17 +16,14 @@ import { showToast } from '@/store/notices';
 import { NumberingDialog } from './NumberingDialog';
 import { RenumberDialog } from './RenumberDialog';
 
-/** Fewer lots than this are a flick away. */
-const LONG_LIST = 12;
-
 interface InventoryMenuProps {
   inventoryId: string;
-  shown: number;
+  size: RoughSize;
   onSelect: () => void;
   onLastLot: () => void;
 }
 
-export function InventoryMenu({ inventoryId, shown, onSelect, onLastLot }: InventoryMenuProps) {
+export function InventoryMenu({ inventoryId, size, onSelect, onLastLot }: InventoryMenuProps) {
   const { t } = useTranslation();
   const write = useWrite();
   const [dialog, setDialog] = useState<'numbering' | 'renumber'>();
@@ -49,13 +47,13 @@ export function InventoryMenu({ inventoryId, shown, onSelect, onLastLot }: Inven
       <ActionMenu
         label={t('lotList.more')}
         actions={[
-          shown > 0 && {
+          size !== 'empty' && {
             icon: ListChecks,
             label: t('lotList.selection.start'),
             hint: t('lotList.selection.startHint'),
             onPress: onSelect,
           },
-          shown > LONG_LIST && { icon: ArrowDownToLine, label: t('lotList.lastLot'), onPress: onLastLot },
+          size === 'long' && { icon: ArrowDownToLine, label: t('lotList.lastLot'), onPress: onLastLot },
           kept
             ? { icon: CloudOff, label: t('lotList.stopKeeping'), onPress: () => keepPhotos(false) }
             : {

@@ -8,7 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { requestDrafts } from '@/database/actions/drafts';
 import { setOnLots } from '@/database/actions/selection';
-import { liveLotIds, pageOfLots } from '@/database/queries/lots';
+import { liveLotIds, pageOfLots, type LotFilter } from '@/database/queries/lots';
 import type { Attention } from '@/database/queries/totals';
 import { useIsDesk } from '@/hooks/useIsDesk';
 import { useLocale } from '@/hooks/usePreferences';
@@ -16,22 +16,18 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { useWrite } from '@/hooks/useWrite';
 import { useUndoable } from '../useUndoable';
 import { chosenOptions } from './filterOptions';
-import { narrows, type LotFilterState } from './useLotFilter';
+import { narrows, type Choose } from './useLotFilter';
 
 interface ListChipsProps {
   inventoryId: string;
-  state: LotFilterState;
+  filter: LotFilter;
+  choose: Choose;
   attention?: Attention;
   onReview: (lotId: string) => void;
 }
 
 /** The filters in force, and the work that waits. Under a filter, only the work that it singles out. */
-export function ListChips({
-  inventoryId,
-  state: { filter, choices, choose },
-  attention,
-  onReview,
-}: ListChipsProps) {
+export function ListChips({ inventoryId, filter, choose, attention, onReview }: ListChipsProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { store } = useWorkspace();
@@ -58,14 +54,8 @@ export function ListChips({
 
   const chips = (
     <>
-      {chosenOptions(choices, t, locale).map(({ label, toggled }) => (
-        <Chip
-          key={Object.keys(toggled) + label}
-          chosen
-          icon={X}
-          label={label}
-          onPress={() => choose(toggled)}
-        />
+      {chosenOptions(filter, t, locale).map(({ label, toggled }, place) => (
+        <Chip key={place} chosen icon={X} label={label} onPress={() => choose(toggled)} />
       ))}
       {waiting('toReview') > 0 && (
         <Chip

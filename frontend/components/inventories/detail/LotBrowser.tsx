@@ -1,134 +1,109 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useEffect, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { Keyboard, View } from 'react-native';
 import { UnfinishedCapture } from '@/components/capture/UnfinishedCapture';
-import { IconButton } from '@/components/ui/IconButton';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { liveLotIds } from '@/database/queries/lots';
+import { useWorkspace } from '@/hooks/useWorkspace';
 import { FilterDialog } from './FilterDialog';
 import { ListChips } from './ListChips';
-import { LotList } from './LotList';
+import { LotList, type OpenLot } from './LotList';
+import { LotSearch } from './LotSearch';
 import { NoMatch } from './NoLots';
 import { TotalsDialog } from './TotalsDialog';
 import { TotalsStrip } from './TotalsStrip';
-import { narrows, type LotFilterState } from './useLotFilter';
-import type { LotListing } from './useLotListing';
-import type { Selection } from './useSelection';
-import type { Spotlight } from './useSpotlight';
+import { narrows, useLotFilter } from './useLotFilter';
+import { useLotListing } from './useLotListing';
+import { useSpotlight } from './useSpotlight';
 
-export type OpenLot = (lotId: string, options?: { review: boolean }) => void;
+export interface LotBrowserHandle {
+  matchingIds(): Promise<string[]>;
+  showLast(): void;
+}
 
 interface LotBrowserProps {
   inventoryId: string;
-  state: LotFilterState;
-  listing: LotListing;
-  selection: Selection;
+  ticked: ReadonlySet<string> | null;
+  onToggle: (lotId: string) => void;
+  /** Other lots are about to show, and none that is out of sight must stay ticked. */
+  onFilter: () => void;
   openLotId?: string;
   onOpen: OpenLot;
-  spotlight?: Spotlight;
+  ref: Ref<LotBrowserHandle>;
 }
 
-/** Holds the text itself, so that a keystroke does not draw the list again. */
-function LotSearch({
-  onSearch,
-  filtered,
-  onFilters,
-}: {
-  onSearch: (text: string) => void;
-  filtered: boolean;
-  onFilters: () => void;
-}) {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-  return (
-    <SearchBox
-      label={t('lotList.search')}
-      value={text}
-      onChangeText={(typed) => {
-        setText(typed);
-        onSearch(typed);
-      }}
-      className="mx-gutter mb-1"
-      trailing={
-        <View className={`m-0.5 rounded-lg ${filtered ? 'bg-gold' : 'bg-transparent'}`}>
-          <IconButton
-            icon={SlidersHorizontal}
-            size={20}
-            tone="green"
-            label={t('lotList.filters.title')}
-            onPress={onFilters}
-          />
-        </View>
-      }
-    />
-  );
-}
-
-/** Search, filters, totals and the lots, for an inventory that has some. */
-export function LotBrowser({
-  inventoryId,
-  state,
-  listing,
-  selection,
-  openLotId,
-  onOpen,
-  spotlight,
-}: LotBrowserProps) {
+/**
+ * Search, filters, totals and the lots. What it hands to the list depends on the filter that the
+ * rows answer, not the one asked for, so a search draws nothing until its rows are read.
+ */
+export const LotBrowser = memo(function LotBrowser({ inventoryId, onFilter, ref, ...rows }: LotBrowserProps) {
+  const { openLotId, onOpen } = rows;
+  const { store } = useWorkspace();
+  const { filter, choices, search, choose, clearChoices, clearAll, clearings } = useLotFilter();
+  const { held, length, follow, totals, attention } = useLotListing(inventoryId, filter);
+  const [spotlight, setSpotlight] = useSpotlight(inventoryId, filter, openLotId);
   const [dialog, setDialog] = useState<'filters' | 'totals'>();
-  const { filter, choices } = state;
-  const { totals, attention } = listing;
-  const close = () => setDialog(undefined);
-  const show = (which: typeof dialog) => () => {
+  const shown = held?.filter ?? filter;
+
+  useEffect(onFilter, [onFilter, shown]);
+  useImperativeHandle(ref, () => ({
+    matchingIds: () => store.read((tx) => liveLotIds(tx, inventoryId, shown)),
+    showLast: () => setSpotlight({ position: Math.max(0, length - 1) }),
+  }));
+
+  const show = useCallback((which: typeof dialog) => {
     Keyboard.dismiss();
     setDialog(which);
-  };
-  const header = (
-    <View className="gap-2 px-gutter pb-1">
-      <View>
-        <TotalsStrip
-          totals={totals}
-          outOf={narrows(filter) ? attention?.all : undefined}
-          onPress={show('totals')}
-        />
-        <ListChips
-          inventoryId={inventoryId}
-          state={state}
-          attention={attention}
-          onReview={(lotId) => onOpen(lotId, { review: true })}
-        />
+  }, []);
+  const showFilters = useCallback(() => show('filters'), [show]);
+  const showTotals = useCallback(() => show('totals'), [show]);
+  const close = useCallback(() => setDialog(undefined), []);
+
+  const header = useMemo(
+    () => (
+      <View className="gap-2 px-gutter pb-1">
+        <View>
+          <TotalsStrip
+            totals={totals}
+            outOf={narrows(shown) ? attention?.all : undefined}
+            onPress={showTotals}
+          />
+          <ListChips
+            inventoryId={inventoryId}
+            filter={shown}
+            choose={choose}
+            attention={attention}
+            onReview={(lotId) => onOpen(lotId, { review: true })}
+          />
+        </View>
+        <UnfinishedCapture inventoryId={inventoryId} />
       </View>
-      <UnfinishedCapture inventoryId={inventoryId} />
-    </View>
+    ),
+    [inventoryId, shown, totals, attention, choose, onOpen, showTotals],
   );
+  const empty = useMemo(
+    () => <NoMatch searched={Boolean(shown.search)} onClear={clearAll} />,
+    [shown, clearAll],
+  );
+
   return (
     <>
-      <LotSearch
-        key={state.clearings}
-        onSearch={state.search}
-        filtered={narrows(choices)}
-        onFilters={show('filters')}
-      />
-      <LotList
-        spotlight={spotlight}
-        listing={listing}
-        selection={selection}
-        openLotId={openLotId}
-        onOpen={onOpen}
-        header={header}
-        empty={<NoMatch searched={Boolean(filter.search)} onClear={state.clearAll} />}
-      />
+      <LotSearch key={clearings} onSearch={search} filtered={narrows(choices)} onFilters={showFilters} />
+      {held && <LotList {...rows} {...{ held, length, follow, spotlight, header, empty }} />}
       {dialog === 'filters' && (
-        <FilterDialog inventoryId={inventoryId} state={state} matches={totals?.listed ?? 0} onClose={close} />
+        <FilterDialog
+          {...{ inventoryId, choices, choose, clearChoices }}
+          matches={totals?.listed ?? 0}
+          onClose={close}
+        />
       )}
       {dialog === 'totals' && totals && (
         <TotalsDialog
           inventoryId={inventoryId}
           filter={filter}
           totals={totals}
-          onPickRoom={(room) => state.choose({ room })}
+          onPickRoom={(room) => choose({ room })}
           onClose={close}
         />
       )}
     </>
   );
-}
+});

@@ -1,28 +1,38 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { BlankRow, LotRow } from './LotRow';
-import type { LotListing } from './useLotListing';
-import type { Selection } from './useSelection';
+import type { LotWindow } from './useLotListing';
 import type { Spotlight } from './useSpotlight';
 
+/** In points. Each row drawn out of sight delays those in view. */
+const ROW_AHEAD = 120;
 const AT_ONCE = { minimumViewTime: 0 };
 const NO_ANCHORING = { disabled: true };
 
+export type OpenLot = (lotId: string, options?: { review: boolean }) => void;
+
 interface LotListProps {
-  listing: LotListing;
-  selection: Selection;
+  held: LotWindow;
+  length: number;
+  /** Told the first position in view. */
+  follow: (position: number) => void;
+  ticked: ReadonlySet<string> | null;
+  onToggle: (lotId: string) => void;
   openLotId?: string;
-  onOpen: (lotId: string) => void;
+  onOpen: OpenLot;
   header: ReactElement;
   empty: ReactElement;
   spotlight?: Spotlight;
 }
 
 /** The list's items are bare positions, so it scrolls anywhere while a few dozen lots are in memory. */
-export function LotList({
-  listing: { held, length, follow },
-  selection,
+export const LotList = memo(function LotList({
+  held,
+  length,
+  follow,
+  ticked,
+  onToggle,
   openLotId,
   onOpen,
   header,
@@ -34,7 +44,7 @@ export function LotList({
   const [laidOut, setLaidOut] = useState(false);
   const positions = useMemo(() => [...Array(length).keys()], [length]);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [held?.filter]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [held.filter]);
   // A lot just made has a position before the list has grown to it.
   const reachable = laidOut && spotlight !== undefined && spotlight.position < length;
   const shown = useRef<Spotlight>(undefined);
@@ -54,19 +64,20 @@ export function LotList({
       data={positions}
       keyExtractor={String}
       renderItem={({ item: position }) => {
-        const summary = held?.rows[position - held.offset];
+        const summary = held.rows[position - held.offset];
         if (!summary) return <BlankRow />;
         const { id } = summary.lot;
         return (
           <LotRow
             summary={summary}
-            ticked={selection.ids?.has(id)}
+            ticked={ticked?.has(id)}
             open={id === openLotId}
             onOpen={onOpen}
-            onToggle={selection.toggle}
+            onToggle={onToggle}
           />
         );
       }}
+      drawDistance={ROW_AHEAD}
       onLoad={() => setLaidOut(true)}
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={({ viewableItems: [first] }) => first && follow(first.index ?? 0)}
@@ -78,4 +89,4 @@ export function LotList({
       contentContainerStyle={{ paddingBottom }}
     />
   );
-}
+});

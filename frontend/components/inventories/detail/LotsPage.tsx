@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { UnfinishedCapture } from '@/components/capture/UnfinishedCapture';
@@ -14,45 +14,47 @@ import { Button } from '@/components/ui/Button';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
+import type { RoughSize } from '@/database/queries/lots';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/hooks/usePreferences';
 import { dotted, tiesOf } from '../describe';
 import { InventoryMenu } from './InventoryMenu';
-import { LotBrowser, type OpenLot } from './LotBrowser';
+import { LotBrowser, type LotBrowserHandle } from './LotBrowser';
+import type { OpenLot } from './LotList';
 import { NoLots } from './NoLots';
 import { SelectionBar } from './SelectionBar';
-import { type LotFilterState } from './useLotFilter';
-import type { LotListing } from './useLotListing';
 import { useSelection } from './useSelection';
-import { useSpotlight } from './useSpotlight';
 
 interface LotsPageProps {
   inventory: Inventory;
-  state: LotFilterState;
-  listing: LotListing;
-  isEmpty: boolean;
+  size: RoughSize;
   openLotId?: string;
   onOpen: OpenLot;
 }
 
-export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen }: LotsPageProps) {
+export function LotsPage({ inventory, size, openLotId, onOpen }: LotsPageProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const paddingBottom = useBottomClearance();
   const { id } = inventory;
-  const selection = useSelection(id, state.filter);
+  const selection = useSelection();
   const gallery = useGallery({ kind: 'import', ownerId: id }, { takesDrops: !openLotId });
   const [exporting, setExporting] = useState(false);
-  const [spotlight, setSpotlight] = useSpotlight(id, state.filter, openLotId);
+  const browser = useRef<LotBrowserHandle>(null);
+  const isEmpty = size === 'empty';
   const openCamera = () => router.navigate(`/inventories/${id}/capture`);
 
-  const ticked = selection.ids;
-  const allTicked = Boolean(ticked?.size) && ticked?.size === listing.length;
+  const ticked = isEmpty ? null : selection.ids;
+  const { allTicked } = selection;
   const actions = ticked ? (
     <Button
       look="link"
       label={t(allTicked ? 'lotList.selection.none' : 'lotList.selection.all')}
-      onPress={allTicked ? selection.tickNone : selection.tickAll}
+      onPress={
+        allTicked
+          ? selection.tickNone
+          : async () => selection.tickAll((await browser.current?.matchingIds()) ?? [])
+      }
       className="-my-1 mr-3"
     />
   ) : (
@@ -73,9 +75,9 @@ export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen
       />
       <InventoryMenu
         inventoryId={id}
-        shown={listing.length}
+        size={size}
         onSelect={selection.tickNone}
-        onLastLot={() => setSpotlight({ position: listing.length - 1 })}
+        onLastLot={() => browser.current?.showLast()}
       />
     </>
   );
@@ -101,7 +103,15 @@ export function LotsPage({ inventory, state, listing, isEmpty, openLotId, onOpen
         </ScrollView>
       ) : (
         <>
-          <LotBrowser inventoryId={id} {...{ state, listing, selection, openLotId, onOpen, spotlight }} />
+          <LotBrowser
+            ref={browser}
+            inventoryId={id}
+            ticked={ticked}
+            onToggle={selection.toggle}
+            onFilter={selection.untickAll}
+            openLotId={openLotId}
+            onOpen={onOpen}
+          />
           {ticked ? (
             <SelectionBar inventoryId={id} ticked={ticked} onDone={selection.end} />
           ) : (

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -18,7 +19,7 @@ interface TotalsStripProps {
 }
 
 /** The running count and estimate of the lots shown. */
-export function TotalsStrip({ totals, outOf, onPress }: TotalsStripProps) {
+export const TotalsStrip = memo(function TotalsStrip({ totals, outOf, onPress }: TotalsStripProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   if (!totals) return <View className="min-h-target" />;
@@ -49,4 +50,4 @@ export function TotalsStrip({ totals, outOf, onPress }: TotalsStripProps) {
       <Glyph icon={ChevronRight} size={18} tone="muted" />
     </Tap>
   );
-}
+});

@@ -10,13 +10,13 @@ import {
   type Locale,
 } from '@art-inventory/core';
 import type { TFunction } from 'i18next';
-import type { Choices } from './useLotFilter';
+import type { Choices, Choose } from './useLotFilter';
 
 export interface FilterOption {
   label: string;
   chosen: boolean;
   /** The update that switches it. */
-  toggled: Choices;
+  toggled: Parameters<Choose>[0];
 }
 
 interface InUse {
@@ -33,13 +33,15 @@ export function filterGroups(choices: Choices, inUse: InUse, t: TFunction, local
     values: readonly Value[],
     labels: Record<Value, Record<Locale, string>>,
   ): FilterOption[] {
-    const picked: string[] = choices[key] ?? [];
+    const pickedIn = (among: Choices): string[] => among[key] ?? [];
     return values.map((value) => {
-      const chosen = picked.includes(value);
+      const chosen = pickedIn(choices).includes(value);
       return {
         label: labels[value][locale],
         chosen,
-        toggled: { [key]: chosen ? picked.filter((other) => other !== value) : [...picked, value] },
+        toggled: (before: Choices) => ({
+          [key]: [...pickedIn(before).filter((other) => other !== value), ...(chosen ? [] : [value])],
+        }),
       };
     });
   }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { pageOfLots, type LotFilter, type LotSummary } from '@/database/queries/lots';
 import { lotsNeedingAttention, totalOfMatches } from '@/database/queries/totals';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -19,7 +19,7 @@ export interface LotWindow {
  * apart, since they cost the same at any size and the figures take a pass over the inventory.
  */
 export function useLotListing(inventoryId: string, filter: LotFilter) {
-  const [scrolled, setScrolled] = useState({ filter, offset: 0 });
+  const [scrolled, setScrolled] = useState<{ filter?: LotFilter; offset: number }>({ filter, offset: 0 });
   const offset = scrolled.filter === filter ? scrolled.offset : 0;
 
   const held = useLiveQuery(
@@ -30,16 +30,28 @@ export function useLotListing(inventoryId: string, filter: LotFilter) {
     }),
     [inventoryId, filter, offset],
   );
+  const answered = held?.filter;
   const counted = useLiveQuery(
-    async (tx) => ({ filter, totals: await totalOfMatches(tx, inventoryId, filter) }),
-    [inventoryId, filter],
+    async (tx) => answered && { filter: answered, totals: await totalOfMatches(tx, inventoryId, answered) },
+    [inventoryId, answered],
   );
-  const attention = useLiveQuery((tx) => lotsNeedingAttention(tx, inventoryId), [inventoryId]);
+  const begun = answered !== undefined;
+  const attention = useLiveQuery(
+    async (tx) => (begun ? lotsNeedingAttention(tx, inventoryId) : undefined),
+    [inventoryId, begun],
+  );
 
-  function follow(firstInView: number) {
-    const wanted = Math.max(0, Math.floor(firstInView / PAGE) - 1) * PAGE;
-    if (held && wanted !== offset) setScrolled({ filter: held.filter, offset: wanted });
-  }
+  const follow = useCallback(
+    (firstInView: number) => {
+      const wanted = Math.max(0, Math.floor(firstInView / PAGE) - 1) * PAGE;
+      setScrolled((before) =>
+        (before.filter === answered ? before.offset : 0) === wanted
+          ? before
+          : { filter: answered, offset: wanted },
+      );
+    },
+    [answered],
+  );
 
   let length = held ? held.offset + held.rows.length : 0;
   const heldTheEnd = held && held.rows.length < HELD && (held.rows.length > 0 || held.offset === 0);
@@ -47,5 +59,3 @@ export function useLotListing(inventoryId: string, filter: LotFilter) {
 
   return { held, length, follow, totals: counted?.totals, attention };
 }
-
-export type LotListing = ReturnType<typeof useLotListing>;

@@ -1,28 +1,25 @@
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { liveLotIds, type LotFilter } from '@/database/queries/lots';
 import { useIsOnScreen } from '@/hooks/useIsOnScreen';
-import { useWorkspace } from '@/hooks/useWorkspace';
 
-const NONE: ReadonlySet<string> = new Set();
+const NONE = { ids: new Set<string>(), all: false };
 
-/** The ticked lots; `ids` is null outside selection. A new filter unticks all, so nothing unseen is changed. */
-export function useSelection(inventoryId: string, filter: LotFilter) {
-  const { store } = useWorkspace();
-  const [ticked, setTicked] = useState<{ filter: LotFilter; ids: ReadonlySet<string> } | null>(null);
-  const ids = ticked && (ticked.filter === filter ? ticked.ids : NONE);
+/** The ticked lots; `ids` is null outside selection. */
+export function useSelection() {
+  const [ticked, setTicked] = useState<typeof NONE | null>(null);
 
   const toggle = useCallback(
     (id: string) =>
       setTicked((before) => {
-        const next = new Set(before?.filter === filter ? before.ids : NONE);
-        if (!next.delete(id)) next.add(id);
-        return { filter, ids: next };
+        const ids = new Set(before?.ids);
+        if (!ids.delete(id)) ids.add(id);
+        return { ids, all: false };
       }),
-    [filter],
+    [],
   );
+  const untickAll = useCallback(() => setTicked((before) => before && NONE), []);
 
-  const takesBackButton = useIsOnScreen() && ids !== null && Platform.OS === 'android';
+  const takesBackButton = useIsOnScreen() && ticked !== null && Platform.OS === 'android';
   useEffect(() => {
     if (!takesBackButton) return;
     return BackHandler.addEventListener('hardwareBackPress', () => {
@@ -32,13 +29,12 @@ export function useSelection(inventoryId: string, filter: LotFilter) {
   }, [takesBackButton]);
 
   return {
-    ids,
+    ids: ticked?.ids ?? null,
+    allTicked: ticked?.all,
     toggle,
-    tickNone: () => setTicked({ filter, ids: NONE }),
-    tickAll: async () =>
-      setTicked({ filter, ids: new Set(await store.read((tx) => liveLotIds(tx, inventoryId, filter))) }),
+    untickAll,
+    tickNone: () => setTicked(NONE),
+    tickAll: (ids: string[]) => setTicked({ ids: new Set(ids), all: true }),
     end: () => setTicked(null),
   };
 }
-
-export type Selection = ReturnType<typeof useSelection>;

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,7 @@ import { InventoryTile } from './InventoryTile';
 import { StrandedNotices } from './StrandedNotices';
 
 /** The inventories, searched and grouped. */
-export function InventoryShelf({ summaries }: { summaries: InventorySummary[] }) {
+export const InventoryShelf = memo(function InventoryShelf({ summaries }: { summaries: InventorySummary[] }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomClearance({ floatingButton: true });
   const [search, setSearch] = useState('');
@@ -72,4 +72,4 @@ export function InventoryShelf({ summaries }: { summaries: InventorySummary[] })
       />
     </>
   );
-}
+});
