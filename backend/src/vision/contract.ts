@@ -3,8 +3,11 @@ import type { Draft, Health, Locale } from '@art-inventory/core';
 /** The side of the square that the model looks at. */
 export const MODEL_SIDE = 224;
 
-/** A unit vector from `MODEL_SIDE`² interleaved RGB pixels. */
-export type ImageEncoder = (rgb: Uint8Array) => Promise<Float32Array>;
+/**
+ * Two unit vectors from `MODEL_SIDE`² interleaved RGB pixels, in one run of the model: `whole` is the
+ * published model's, and `centre` is gathered from the middle of the frame.
+ */
+export type ImageEncoder = (rgb: Uint8Array) => Promise<Record<'whole' | 'centre', Float32Array>>;
 
 /** A unit vector from a phrase. */
 export type TextEncoder = (phrase: string) => Promise<Float32Array>;

@@ -29,8 +29,10 @@ test.skipIf(modelMissing)('on this processor, int8 gives the vector of the publi
   const picture = sharp(await drawnVase()).resize(MODEL_SIDE, MODEL_SIDE, { fit: 'fill' });
   const [vase, negative] = [await picture.raw().toBuffer(), await picture.negate().raw().toBuffer()];
   const [int8, fp32] = [await openImageEncoder(), await openImageEncoder({ precision: 'fp32' })];
-  const exact = await fp32(vase);
-  expect(dot(exact, exact)).toBeCloseTo(1);
-  expect(dot(await int8(vase), exact)).toBeGreaterThan(0.995);
-  expect(dot(await int8(negative), exact)).toBeLessThan(0.98);
+  const [exact, quick] = [await fp32(vase), await int8(vase)];
+  expect(dot(exact.whole, exact.whole)).toBeCloseTo(1);
+  expect(dot(quick.whole, exact.whole)).toBeGreaterThan(0.995);
+  expect(dot(quick.centre, exact.centre)).toBeGreaterThan(0.99);
+  expect(dot(exact.centre, exact.whole)).toBeLessThan(0.999);
+  expect(dot((await int8(negative)).whole, exact.whole)).toBeLessThan(0.98);
 });

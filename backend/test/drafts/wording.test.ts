@@ -24,7 +24,8 @@ const findings = types.flatMap((type) => {
       crowded(detail, turn),
       ...detail.followUps.flatMap(detailsOf).map((next) => [detail, next]),
     ]);
-  return [[], ...answers].map((details) => ({ type, details }));
+  const fallbacks = type.questions.flatMap((question) => question.fallbacks.flatMap(detailsOf));
+  return [[], ...answers, ...fallbacks.map((detail) => [detail])].map((details) => ({ type, details }));
 });
 
 const SLIPS = {

@@ -1,8 +1,8 @@
 import { TensorProto_DataType as DataType } from 'onnx-buf';
 import { MODEL_SIDE, type ImageEncoder } from '../contract';
-import { IMAGE_HALF, PATCH_SIDE, WIDTH } from './checkpoint';
+import { HEADS, IMAGE_HALF, PATCH_SIDE, WIDTH } from './checkpoint';
 import { obtain, type ModelSource } from './folder';
-import { Graph, INPUT, type Value } from './graph';
+import { Graph, INPUT, OMITTED, type Value } from './graph';
 import { Int8Transformer } from './int8Transformer';
 import { openSession } from './session';
 import { Transformer } from './transformer';
@@ -20,6 +20,16 @@ interface ImageEncoderOptions extends EncoderOptions {
 const TOWER = 'vision_model';
 const AREA = MODEL_SIDE * MODEL_SIDE;
 
+/** How far from the middle the whole view and the centre view reach, as a share of the side. */
+const SPREADS = [Infinity, 0.11];
+
+/** Added to the attention on each patch: a bell around the middle, as logits. */
+function centreBias(spread: number): number[] {
+  const side = MODEL_SIDE / PATCH_SIDE;
+  const offsets = Array.from({ length: side }, (_, index) => (index + 0.5) / side - 0.5);
+  return offsets.flatMap((y) => offsets.map((x) => -(x * x + y * y) / (2 * spread * spread)));
+}
+
 /** One token for each square patch of the picture. */
 function patchTokens(graph: Graph): Value {
   const key = `${TOWER}.embeddings.patch_embedding`;
@@ -30,7 +40,7 @@ function patchTokens(graph: Graph): Value {
   return graph.apply('Transpose', [columns], { perm: [0, 2, 1] });
 }
 
-/** A learnt probe attends to all the tokens and gathers them into one. */
+/** A learnt probe attends to all the tokens and gathers them into one, once for each spread. */
 function pool(graph: Graph, tokens: Value): Value {
   const layers = new Transformer(graph);
   const head = `${TOWER}.head`;
@@ -40,10 +50,14 @@ function pool(graph: Graph, tokens: Value): Value {
   const project = (x: Value, part: number) =>
     layers.affine(x, stacked('in_proj_weight', part), stacked('in_proj_bias', part));
 
-  const gathered = layers.attend(
-    project(graph.weight(`${head}.probe`), 0),
-    project(tokens, 1),
-    project(tokens, 2),
+  const probe = project(graph.weight(`${head}.probe`), 0);
+  const probes = graph.apply('Tile', [probe, graph.integers([1, SPREADS.length, 1])]);
+  const bias = Float32Array.from(SPREADS.flatMap(centreBias));
+  const biasShape = [1, 1, SPREADS.length, bias.length / SPREADS.length];
+  const gathered = graph.applyFused(
+    'MultiHeadAttention',
+    [probes, project(tokens, 1), project(tokens, 2), OMITTED, OMITTED, graph.floats(bias, biasShape)],
+    { num_heads: HEADS },
   );
   return layers.feedForward(
     layers.linear(gathered, `${head}.attention.out_proj`),
@@ -71,5 +85,8 @@ export async function openImageEncoder(options: ImageEncoderOptions = {}): Promi
   const layers = options.precision === 'fp32' ? new Transformer(graph) : new Int8Transformer(graph);
   const tokens = layers.normalize(layers.encode(patchTokens(graph), TOWER), `${TOWER}.post_layernorm`);
   const run = await openSession(graph, pool(graph, tokens), options.threads);
-  return async (rgb) => run(toPlanes(rgb));
+  return async (rgb) => {
+    const vectors = await run(toPlanes(rgb));
+    return { whole: vectors.subarray(0, WIDTH), centre: vectors.subarray(WIDTH) };
+  };
 }

@@ -3,9 +3,9 @@ import type { Drafter, ImageEncoder } from '../contract';
 import { writeReading, type Finding } from '../wording/reading';
 import { examine } from './examine';
 import { findingsFrom } from './findings';
-import { identify } from './identify';
-import { openSights } from './sight';
+import { halfway, openSights } from './sight';
 import { allProbes } from './terms';
+import { viewOf } from './view';
 import { readVocabulary } from './vocabulary';
 
 const MOST_ALTERNATIVES = 3;
@@ -27,8 +27,8 @@ export async function openDrafter(encode: ImageEncoder): Promise<Drafter> {
   return async (photos, locale, signal) => {
     const view = await examine(photos, vocabulary, async (frame) => {
       signal?.throwIfAborted();
-      const sight = sightOf(await encode(frame));
-      return { sight, ...identify(vocabulary, sight) };
+      const { whole, centre } = await encode(frame);
+      return viewOf(vocabulary, sightOf(whole), sightOf(halfway(whole, centre)));
     });
     return draftFrom(findingsFrom(vocabulary, view.odds, view.sight), locale);
   };

@@ -3,11 +3,10 @@ import { ranked, type Odds } from './odds';
 import { logSumExp, softmax, type Sight } from './sight';
 import { withDescendants, type ObjectType, type Vocabulary } from './terms';
 
-const PR = +(process.env.PR ?? 1);
 /** The model says how well a phrase fits, not how often a house holds the thing. In logits. */
-const PRIOR = { common: PR, usual: 0, rare: -1.5 * PR };
+const PRIOR = { common: 1, usual: 0, rare: -1.5 };
 /** How much the second pass counts beside the first. */
-const LOOK_ALIKE_WEIGHT = +(process.env.LA ?? 0.5);
+const LOOK_ALIKE_WEIGHT = 0.5;
 
 export interface Identification {
   shows: 'object' | 'detail' | 'nothing';

@@ -9,21 +9,15 @@ const FINER_CONFIDENCE = 0.7;
 const oddsOf = (question: Question, sight: Sight): Odds<Answer> =>
   softmax(new Map(withDescendants(question.answers).map((answer) => [answer, sight(answer.probes)])));
 
-function detailsOf(question: Question, answer: Answer, sight: Sight): Detail[] {
-  return answer.term ? [{ question, term: answer.term }, ...ask(answer.followUps, sight)] : [];
-}
-
 /** The answers that are sure enough to write. */
 export function ask(questions: Question[], sight: Sight): Detail[] {
   return questions.flatMap((question) => {
     const odds = oddsOf(question, sight);
     const [best] = ranked(question.answers, odds);
-    if (!best || best.share < question.confidence) return [];
-    return detailsOf(
-      question,
-      narrow(best.node, odds, Math.max(question.confidence, FINER_CONFIDENCE)),
-      sight,
-    );
+    const finer = Math.max(question.confidence, FINER_CONFIDENCE);
+    const answer = best && best.share >= question.confidence ? narrow(best.node, odds, finer) : undefined;
+    if (!answer?.term) return ask(question.fallbacks, sight);
+    return [{ question, term: answer.term }, ...ask(answer.followUps, sight)];
   });
 }
 

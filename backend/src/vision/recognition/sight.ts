@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import { WIDTH } from '../model/checkpoint';
 import type { Probe } from './terms';
 import { keyOf, splitRecords, unpackRecord, VECTOR_FILE } from './vectorFile';
 
@@ -8,9 +9,9 @@ const LOGIT_SCALE = 112.7;
  * Summed plainly, a long list of phrases outweighs a short one by its length alone. This takes back
  * that share of the advantage (0 sums, 1 averages).
  */
-const LENGTH_PENALTY = +(process.env.LP ?? 0.5);
+const LENGTH_PENALTY = 0.3;
 
-/** One look at a photo: the logit of the best-fitting of some probes. */
+/** One look at a photo: how well any of some probes fits it, as a logit. */
 export type Sight = (probes: Probe[]) => number;
 
 export function logSumExp(logits: number[]): number {
@@ -24,10 +25,23 @@ export function softmax<Key>(logits: Map<Key, number>): Map<Key, number> {
   return new Map([...logits].map(([key, logit]) => [key, Math.exp(logit - total)]));
 }
 
+/** Four sums at once, since a draft takes some 3,000 of these products. */
 function dot(left: Float32Array, right: Float32Array): number {
-  let sum = 0;
-  for (let index = 0; index < left.length; index += 1) sum += left[index]! * right[index]!;
-  return sum;
+  let [a, b, c, d] = [0, 0, 0, 0];
+  for (let at = 0; at < WIDTH; at += 4) {
+    a += left[at]! * right[at]!;
+    b += left[at + 1]! * right[at + 1]!;
+    c += left[at + 2]! * right[at + 2]!;
+    d += left[at + 3]! * right[at + 3]!;
+  }
+  return a + b + c + d;
+}
+
+/** The unit vector between two. */
+export function halfway(left: Float32Array, right: Float32Array): Float32Array {
+  const sum = left.map((value, index) => value + right[index]!);
+  const length = Math.sqrt(dot(sum, sum));
+  return sum.map((value) => value / length);
 }
 
 /** Reads the committed vectors, and returns what turns a photo's vector into a `Sight`. */

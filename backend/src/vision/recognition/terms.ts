@@ -35,6 +35,8 @@ export interface Question {
   /** The probability from which an answer is written. */
   confidence: number;
   answers: Answer[];
+  /** Asked when this one gets no answer. */
+  fallbacks: Question[];
 }
 
 export interface ObjectType extends Choice<ObjectType> {
@@ -64,6 +66,7 @@ export const withDescendants = <Node extends Choice<Node>>(nodes: Node[]): Node[
 export function reachableQuestions(questions: Question[]): Question[] {
   const found = new Set(questions);
   for (const question of found) {
+    question.fallbacks.forEach((next) => found.add(next));
     for (const answer of withDescendants(question.answers))
       answer.followUps.forEach((next) => found.add(next));
   }

@@ -34,7 +34,7 @@ const carriedProbes = (line: Line, carriers: string[]): Probe[] =>
   listIn(line.cells[2]).map((phrase) => carriers.map((carrier) => phrase.replace('~', carrier)).join('\n'));
 
 function caption(phrase: string): Probe {
-  const article = /[^su]s$|^an? /.test(phrase) ? '' : /^[aeiou]/.test(phrase) ? 'an ' : 'a ';
+  const article = /[^su]s$|^(an?|the) /.test(phrase) ? '' : /^[aeiou]/.test(phrase) ? 'an ' : 'a ';
   return `a photo of ${article}${phrase}.`.toLowerCase();
 }
 
@@ -72,7 +72,8 @@ function indexQuestions(blocks: Block[]): QuestionNamed {
       };
     };
     const answers = block.lines.map((line) => answerOf(line, []));
-    const question = { name, slot, confidence, inTitle: options.includes('title'), answers };
+    const fallbacks = questionsOf(wordsIn(block.heading[4]), [], named, block.place);
+    const question = { slot, confidence, inTitle: options.includes('title'), answers, fallbacks, name };
     built.set(name, question);
     return question;
   };

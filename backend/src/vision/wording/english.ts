@@ -40,7 +40,7 @@ export const english: Grammar = (noun, facts) =>
     facts.colour?.en,
     facts.material?.en,
     facts.form?.en,
-    facts.number ? pluralOf(noun.en) : noun.en,
+    facts.number && !noun.plural ? pluralOf(noun.en) : noun.en,
     subjectOf(facts),
     listFeatures(facts.features.map((feature) => feature.en)),
   );

@@ -38,7 +38,7 @@ function counted(number: string, name: string): string {
 export const french: Grammar = (noun, { number, form, subject, material, colour, features }) => {
   const head = number ? { ...noun, plural: true } : noun;
   let text = clause(
-    number ? counted(number.fr, pluralOf(noun.fr)) : noun.fr,
+    number ? counted(number.fr, noun.plural ? noun.fr : pluralOf(noun.fr)) : noun.fr,
     form && agree(form.fr, head),
     subject?.fr,
     material && `en ${material.fr}`,

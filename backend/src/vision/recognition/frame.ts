@@ -1,3 +1,4 @@
+import { decodePicture } from '../../pictures/decode';
 import { MODEL_SIDE } from '../contract';
 
 /** Statistics are taken on blocks of pixels, in which sensor noise averages out. */
@@ -43,16 +44,21 @@ function extremes(values: Float32Array): { low: number; high: number } {
   return { low: sorted[skipped]!, high: sorted[sorted.length - 1 - skipped]! };
 }
 
-/** Black, blank or blurred past recognition. The model would still name something in such a frame. */
-export function isFeatureless(rgb: Uint8Array): boolean {
+/** The model's square of RGB pixels. It was trained on photos squashed, not cropped. */
+export const decodeFrame = (photo: Uint8Array): Promise<Uint8Array> =>
+  decodePicture(photo, (picture) =>
+    picture.resize(MODEL_SIDE, MODEL_SIDE, { fit: 'fill', kernel: 'linear' }).raw().toBuffer(),
+  );
+
+/**
+ * The frame, lifted if it is dim, since its colours would all read as dark. Nothing if it is black,
+ * blank or blurred past recognition: the model would still name something in it.
+ */
+export function legibleFrame(rgb: Uint8Array): Uint8Array | undefined {
   const levels = blockLevels(rgb);
   const { low, high } = extremes(levels);
-  const sharpest = extremes(edgeLevels(levels)).high;
-  return high - low < LEAST_CONTRAST || sharpest < Math.max(LEAST_EDGE, LEAST_SHARPNESS * (high - low));
-}
-
-/** Lifts a dim frame, whose colours would otherwise all read as dark. */
-export function brightened(rgb: Uint8Array): Uint8Array {
-  const { high } = extremes(blockLevels(rgb));
+  if (high - low < LEAST_CONTRAST) return undefined;
+  if (extremes(edgeLevels(levels)).high < Math.max(LEAST_EDGE, LEAST_SHARPNESS * (high - low)))
+    return undefined;
   return high >= DIM ? rgb : rgb.map((level) => Math.min(255, (level * LIT) / high));
 }
