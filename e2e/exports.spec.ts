@@ -124,12 +124,9 @@ test('offline, the device prints an A4 catalogue with small data: images and pla
 }) => {
   const titles = ['=1+1', '<img onerror=alert(1)>', 'Dvořák, Łódź, XVIIIᵉ'];
   const photos = [await drawnVase({ width: 1600, height: 400 })];
-  const { id, photoIds } = await seedInventory(member, {
+  const { id } = await seedInventory(member, {
     lots: titles.map((title, index) => ({ title, photos: index ? 0 : photos })),
   });
-  await sendChanges(member, [
-    { kind: 'photo', recordId: photoIds[0][0], fields: { width: 1600, height: 400 } },
-  ]);
   await page.goto(`/inventories/${id}`);
   await expect(page.locator('img[src^="blob:"]')).toBeVisible();
   await context.setOffline(true);

@@ -39,10 +39,9 @@ async function coverOf({ photos }: ListedLot, shelf: PhotoShelf, { handover }: E
   for (const photo of photos) {
     const shown = await shelf.show(photo.id, 'thumbnail');
     if (!shown) continue;
-    const { width, height } = photoSize(photo.aspect);
-    const size = { width: Math.ceil(width * PIXELS_A_POINT), height: Math.ceil(height * PIXELS_A_POINT) };
+    const width = Math.ceil(photoSize(photo.aspect).width * PIXELS_A_POINT);
     // A file that cannot be read counts as absent, and the user is told.
-    const address = await handover.miniature(shown.uri, size).catch(() => undefined);
+    const address = await handover.miniature(shown.uri, width).catch(() => undefined);
     shown.release();
     if (address) return { photo, address };
   }

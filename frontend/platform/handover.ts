@@ -67,10 +67,10 @@ export const handover: Handover = {
     return offerOf(file, fileName, EXPORT_MEDIA_TYPES.pdf);
   },
 
-  async miniature(uri, size) {
+  async miniature(uri, width) {
     const format = formatFor(uri);
     const context = ImageManipulator.manipulate(uri);
-    context.resize(size);
+    context.resize({ width });
     const image = await context.renderAsync().finally(() => context.release());
     const saved = await image
       .saveAsync({ format, compress: MINIATURE_QUALITY, base64: true })

@@ -16,8 +16,8 @@ export interface Handover {
   download(download: Download): Promise<Offer>;
   /** A4. */
   print(html: string, fileName: string): Promise<Offer>;
-  /** A `data:` picture of this size in pixels, since iOS prints a file's URI as a blank. */
-  miniature(uri: string, size: { width: number; height: number }): Promise<string>;
+  /** A `data:` picture this many pixels wide, since iOS prints a file's URI as a blank. */
+  miniature(uri: string, width: number): Promise<string>;
   /** Removes the files that were kept for the share sheet. */
   clear(): void;
 }

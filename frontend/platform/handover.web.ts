@@ -57,11 +57,12 @@ export const handover: Handover = {
     };
   },
 
-  async miniature(uri, size) {
+  async miniature(uri, width) {
     const picture = Object.assign(new Image(), { src: uri });
     await picture.decode();
-    const canvas = Object.assign(document.createElement('canvas'), size);
-    canvas.getContext('2d')?.drawImage(picture, 0, 0, size.width, size.height);
+    const height = Math.ceil((width * picture.height) / picture.width);
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    canvas.getContext('2d')?.drawImage(picture, 0, 0, width, height);
     return canvas.toDataURL('image/jpeg', MINIATURE_QUALITY);
   },
 };

@@ -14,7 +14,8 @@ export class WriterProcess {
   private ending?: Error;
   private waiting?: { resolve(): void; reject(error: Error): void };
   private readonly child = fork(PROGRAM, {
-    execArgv: ['--import', TYPESCRIPT_LOADER],
+    // A small young generation frees each photo's bytes soon after they are written.
+    execArgv: ['--max-semi-space-size=4', '--import', TYPESCRIPT_LOADER],
     serialization: 'advanced',
   });
 

@@ -62,5 +62,7 @@ process.on('message', (instruction: Instruction) => {
 });
 
 process.on('disconnect', () => process.exit());
+// The server may have died while this module was loading.
+if (!process.connected) process.exit();
 // Ctrl+C reaches every process of a terminal. The server decides when this one ends.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

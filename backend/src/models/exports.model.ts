@@ -40,6 +40,8 @@ export type ExportNews = Partial<Pick<ExportRow, 'state' | 'progress' | 'error' 
 
 /** False when the export is no longer this attempt's: it was erased, or handed to another worker. */
 export async function reportOnExport(tx: Queries, claimed: ExportRow, news: ExportNews): Promise<boolean> {
+  // Progress is not worth a wait for the disk, which the export itself keeps busy.
+  if (!news.state) await tx.execute(sql`set local synchronous_commit = off`);
   const rows = await tx
     .update(exportJobs)
     .set({ ...news, heardAt: NOW })

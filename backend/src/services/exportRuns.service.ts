@@ -68,29 +68,32 @@ export function createExportRuns({ settings, database, files, log }: Foundation,
     for await (const key of files.list(exportKey(orgId, id))) await files.remove(key);
   }
 
+  async function fail(row: model.ExportRow, error: unknown): Promise<void> {
+    const stillOurs = await report(row, {});
+    if (!stillOurs) return;
+    const code = error instanceof Refusal ? error.code : 'internal';
+    if (code === 'internal' || code === 'storage_full') log.fault('Export', error);
+    await removeFiles(row).finally(() => report(row, { state: 'failed', error: code }));
+  }
+
   return {
     /** Does nothing if another worker has the export, or it is over. */
     async run(key: model.ExportKey): Promise<void> {
       const row = await database.inOrganisation(key.orgId, (tx) => model.claimExport(tx, key));
       if (!row) return;
-      let news: model.ExportNews;
       try {
         if (row.attempt > 1) await removeFiles(key);
         if (row.attempt > MOST_ATTEMPTS) throw new Error(`It was cut short ${MOST_ATTEMPTS} times.`);
         await writers.use((writer) => write(writer, row));
-        news = { state: 'done', progress: 1, expiresAt: new Date(Date.now() + FILE_LIFE_MS) };
+        await report(row, { state: 'done', progress: 1, expiresAt: new Date(Date.now() + FILE_LIFE_MS) });
       } catch (error) {
         // Left as it is, the export falls silent and is taken up again.
         if (writers.closed) return;
-        const code = error instanceof Refusal ? error.code : 'internal';
-        if (code === 'internal' || code === 'storage_full') log.fault('Export', error);
-        news = { state: 'failed', error: code };
+        await fail(row, error);
       }
-      if (news.state === 'failed' && (await report(row, {}))) await removeFiles(key);
-      await report(row, news);
       // Without this, an erasure during the run would leave the file behind.
-      if (!(await database.inOrganisation(key.orgId, (tx) => model.findExport(tx, key))))
-        await removeFiles(key);
+      const kept = await database.inOrganisation(key.orgId, (tx) => model.findExport(tx, key));
+      if (!kept) await removeFiles(key);
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@art-inventory/core';
-import type { Catalogue, Row } from '@art-inventory/core/catalogue';
+import type { Catalogue } from '@art-inventory/core/catalogue';
 
 export interface WriterTools {
   /** Null when the file is gone. */
@@ -28,10 +28,4 @@ export function readAhead<Item, Result>(items: Item[], read: (item: Item) => Pro
     }
     return reads.shift() ?? Promise.reject(new RangeError('Nothing is left to read.'));
   };
-}
-
-export function readCovers(rows: Row[], wanted: boolean, { readPhoto }: WriterTools) {
-  return readAhead(rows, async ({ lot: { photos } }) =>
-    wanted && photos[0] ? readPhoto(photos[0].id, 'thumbnail') : null,
-  );
 }

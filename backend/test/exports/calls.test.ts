@@ -96,7 +96,7 @@ describe('a panorama tagged with a location', async () => {
     })
     .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">HOME-ADDRESS</x:xmpmeta>')
     .toBuffer();
-  const { inventoryId } = await keep([{ photos: [{ picture, width: 2048, height: 450 }] }]);
+  const { inventoryId } = await keep([{ photos: [{ picture, width: null, height: null }] }]);
   const [pdf, docx, zip] = await Promise.all(
     ['pdf', 'docx', 'zip'].map((format) => exported(member, { inventoryId, format })),
   );

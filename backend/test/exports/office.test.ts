@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { estateOf } from './estate';
 import { paragraphsOf, parseStrictly, partOf, rowsOf, sheetsOf, textOfPdf, unzip } from './readBack';
 import { COMMODE, SALE, written } from './written';
@@ -93,6 +93,15 @@ test.each(['docx', 'xlsx'])('a reserve is nowhere in a %s file unless it is aske
   expect(await everything(false)).not.toMatch(/9,?876/);
   expect(await everything(true)).toMatch(/9,?876/);
 });
+
+test.each(['pdf', 'docx', 'xlsx', 'zip'])(
+  'the %s writer reports each lot once, for the progress bar',
+  async (format) => {
+    const lotWritten = vi.fn();
+    await written(format, estate, { lotWritten });
+    expect(lotWritten).toHaveBeenCalledTimes(estate.lots.length);
+  },
+);
 
 describe('U+0001, U+000B, U+FFFF, &< and line breaks in every field', () => {
   const typed = 'one\u0001 &<\u000btwo\uffff\r\nthree';

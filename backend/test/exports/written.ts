@@ -12,7 +12,7 @@ export const jpegOf = (width, height, background = 'teal') =>
 export async function written(
   format,
   { inventory, lots, photos },
-  { organisation = 'Étude Marchand', ...options } = {},
+  { organisation = 'Étude Marchand', lotWritten = () => {}, ...options } = {},
 ) {
   const catalogue = composeCatalogue(
     { organisation, inventory, lots: listLots(lots, photos, () => true) },
@@ -22,7 +22,7 @@ export async function written(
     const { width, height, lost } = photos.find((photo) => photo.id === id);
     return lost ? null : jpegOf(Math.round(width / 4), Math.round(height / 4));
   }
-  return buffer((await writerFor(format))(catalogue, { readPhoto, lotWritten() {} }));
+  return buffer((await writerFor(format))(catalogue, { readPhoto, lotWritten }));
 }
 
 export const COMMODE = {

@@ -1,6 +1,5 @@
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 /** Control characters, non-characters and lone surrogates: XML forbids them and no font draws them. */
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ufdd0-\ufdef\ufffe\uffff\ud800-\udfff]/gu;
 
 /** Typed text as every format can hold it, with `\n` between its lines. */

@@ -6,6 +6,7 @@ import {
   type Row,
   type Sum,
 } from '@art-inventory/core/catalogue';
+import type { Cover } from '../covers';
 import { LEFT, RIGHT, WIDTH, type Pages } from './pages';
 import { heightOf, type Line, type TextStyle } from './typesetter';
 
@@ -85,7 +86,7 @@ export class Blocks {
     return { height, draw };
   }
 
-  lot(row: Row, cover: Buffer | null): Block {
+  lot(row: Row, cover: Cover | null): Block {
     const { pages, textLeft } = this;
     const { type } = pages;
     const { lot } = row;
@@ -103,7 +104,7 @@ export class Blocks {
       ...type.wrap(row.reserve, STYLES.muted, figuresWidth),
       ...type.wrap(row.mark, withdrawn ? STYLES.withdrawn : STRONG, figuresWidth),
     ];
-    const photo = photoSize(lot.photos[0]?.aspect ?? 1);
+    const photo = photoSize(cover?.aspect ?? 1);
     const sideHeight = Math.max(cover ? photo.height + 2 : 0, heightOf(figures));
     const whole = Math.max(sideHeight, heightOf(text));
     const runsOn = whole > UNBROKEN;
@@ -118,8 +119,7 @@ export class Blocks {
       const top = (pages.y += PADDING);
       const firstPage = pages.count;
       pages.place(type.wrap(String(lot.lotNumber), STYLES.number, WIDTH), LEFT, top);
-      if (cover)
-        pages.document.image(cover, LEFT + COLUMNS.number, top + 2, { fit: [photo.width, photo.height] });
+      if (cover) pages.document.image(cover.jpeg, LEFT + COLUMNS.number, top + 2, photo);
       // Copied text reads best with the figures last, but they must not follow a lot onto its next page.
       if (runsOn) drawFigures(top);
       pages.flow(text, textLeft, () => {

@@ -1,5 +1,6 @@
 import { allRows, showsPhotos } from '@art-inventory/core/catalogue';
-import { readCovers, type Writer } from '../writer';
+import { readCovers } from '../covers';
+import type { Writer } from '../writer';
 import { Blocks } from './blocks';
 import { Pages } from './pages';
 

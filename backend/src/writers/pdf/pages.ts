@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import { PAGE, type Catalogue, type Ink } from '@art-inventory/core/catalogue';
 import PDFDocument from 'pdfkit';
 import { Shaper } from './shaper';
@@ -32,6 +33,7 @@ export class Pages {
   readonly type: Typesetter;
   /** Where the next block goes. */
   y: number = PAGE.top;
+  count = 0;
   /** Draws what heads each later page. */
   onTurn?: () => void;
   private drawn = '';
@@ -47,6 +49,8 @@ export class Pages {
       size: 'A4',
       autoFirstPage: false,
       font: '',
+      // PDFKit compresses every stream, however short, and at a slow level.
+      compress: false,
       lang: locale,
       displayTitle: true,
       info: { Title: title, Author: organisation, Creator: 'Art Inventory Appraisal' },
@@ -95,10 +99,6 @@ export class Pages {
     this.fill(ink, LEFT, this.y - thickness / 2, WIDTH, thickness);
   }
 
-  get count(): number {
-    return this.pageNumbers.length;
-  }
-
   end(): void {
     this.close();
     for (const [index, stream] of this.pageNumbers.entries()) {
@@ -111,17 +111,20 @@ export class Pages {
   }
 
   private open(): void {
-    const page = this.document.addPage().page as unknown as PageParts;
-    const pageNumber = this.document.ref({});
-    page.dictionary.data.Contents = [page.content, pageNumber];
-    page.resources.data.Font = this.fonts;
-    this.pageNumbers.push(pageNumber);
+    this.document.addPage();
+    this.count += 1;
     this.y = PAGE.top;
   }
 
   private close(): void {
     this.place(this.footer, LEFT, FOOTER_TOP);
-    this.document.page.write(Buffer.from(this.drawn, 'latin1'));
+    const text = this.document.ref({ Filter: 'FlateDecode' });
+    text.end(deflateSync(Buffer.from(this.drawn, 'latin1'), { level: 1 }));
     this.drawn = '';
+    const pageNumber = this.document.ref({});
+    this.pageNumbers.push(pageNumber);
+    const page = this.document.page as unknown as PageParts;
+    page.dictionary.data.Contents = [page.content, text, pageNumber];
+    page.resources.data.Font = this.fonts;
   }
 }

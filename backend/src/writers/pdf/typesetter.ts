@@ -42,52 +42,80 @@ function visualOrder(pieces: Shaped[], space: Shaped): Shaped[] {
   return ordered;
 }
 
+/** Fills lines word by word. Widths are in units of the type size. */
+class LineFiller {
+  readonly lines: Line[] = [];
+  private readonly space: Shaped;
+  private pieces: Shaped[] = [];
+  private opening = '';
+  private used = 0;
+
+  constructor(
+    private readonly shaper: Shaper,
+    private readonly style: TextStyle,
+    private readonly measure: number,
+  ) {
+    this.space = shaper.shape(' ', style.face);
+  }
+
+  openWith(label: string): void {
+    const { glyphs, width } = this.shaper.shape(label, this.style.face);
+    this.opening = `${COLOURS.muted} rg[${glyphs}]TJ `;
+    this.used = width;
+  }
+
+  addParagraph(paragraph: string): void {
+    for (const word of paragraph.split(WORD_GAP)) {
+      this.addWord(word);
+      this.pieces.push(this.space);
+      this.used += this.space.width;
+    }
+    this.endLine((this.style.tracking ?? 0) * (paragraph.length - 1));
+  }
+
+  /** A word that does not fit breaks where Unicode allows, and anywhere if it is wider than the line. */
+  private addWord(word: string): void {
+    const { shaper, measure } = this;
+    const { face } = this.style;
+    const whole = shaper.shape(word, face);
+    if (this.used + whole.width <= measure) return this.add(whole);
+    for (const { substring } of new LineBreaker(word)) {
+      const part = shaper.shape(substring, face);
+      if (part.width <= measure) this.add(part);
+      else for (const character of substring) this.add(shaper.shape(character, face));
+    }
+  }
+
+  private add(piece: Shaped): void {
+    if (this.used > 0 && this.used + piece.width > this.measure) this.endLine();
+    this.pieces.push(piece);
+    this.used += piece.width;
+  }
+
+  private endLine(tracked = 0): void {
+    const { style, space, pieces } = this;
+    if (pieces.at(-1) === space) this.used -= pieces.pop()?.width ?? 0;
+    const ordered = pieces.some((piece) => piece.rightToLeft) ? visualOrder(pieces, space) : pieces;
+    const glyphs = ordered.map((piece) => piece.glyphs).join('');
+    const font = `${this.shaper.select(style.face)} ${style.tracking ?? 0} Tc`;
+    const operators = `${font} ${this.opening}${COLOURS[style.ink]} rg[${glyphs}]TJ`;
+    this.lines.push({ style, operators, width: (this.used + tracked) * style.size });
+    this.pieces = [];
+    this.opening = '';
+    this.used = 0;
+  }
+}
+
 export class Typesetter {
   constructor(private readonly shaper: Shaper) {}
 
   /** Breaks text into lines no wider than `width`. A label opens the first line, in grey. */
   wrap(text: string, style: TextStyle, width: number, label = ''): Line[] {
     if (!text) return [];
-    const { face, size, ink, tracking = 0 } = style;
-    const shape = (word: string) => this.shaper.shape(word, face);
-    const space = shape(' ');
-    const measure = width / size;
-    const font = `${this.shaper.select(face)} ${tracking} Tc`;
-    const lines: Line[] = [];
-    let opening = label && `${COLOURS.muted} rg[${shape(label).glyphs}]TJ `;
-    let used = label ? shape(label).width : 0;
-    let pieces: Shaped[] = [];
-
-    const endLine = () => {
-      if (pieces.at(-1) === space) used -= pieces.pop()?.width ?? 0;
-      let glyphs = '';
-      for (const piece of visualOrder(pieces, space)) glyphs += piece.glyphs;
-      const operators = `${font} ${opening}${COLOURS[ink]} rg[${glyphs}]TJ`;
-      lines.push({ style, operators, width: (used + tracking * (text.length - 1)) * size });
-      [opening, used, pieces] = ['', 0, []];
-    };
-    const add = (piece: Shaped) => {
-      if (used > 0 && used + piece.width > measure && piece !== space) endLine();
-      pieces.push(piece);
-      used += piece.width;
-    };
-    const addWord = (word: string) => {
-      const whole = shape(word);
-      if (used + whole.width <= measure) return add(whole);
-      for (const { substring } of new LineBreaker(word)) {
-        if (shape(substring).width <= measure) add(shape(substring));
-        else for (const character of substring) add(shape(character));
-      }
-    };
-
-    for (const paragraph of text.split('\n')) {
-      for (const word of paragraph.split(WORD_GAP)) {
-        addWord(word);
-        add(space);
-      }
-      endLine();
-    }
-    return lines;
+    const filler = new LineFiller(this.shaper, style, width / style.size);
+    if (label) filler.openWith(label);
+    for (const paragraph of text.split('\n')) filler.addParagraph(paragraph);
+    return filler.lines;
   }
 
   /** One line, cut short with an ellipsis if need be. */

@@ -22,6 +22,9 @@ import {
 } from './markup';
 import { CELL_MARGIN } from './styles';
 
+/** The aspect of each photo in the package, by lot number. Null when there is no photo column. */
+type Covers = Map<number, number> | null;
+
 const WIDTH = PAGE.width - 2 * PAGE.side;
 const FIGURES_WIDTH = COLUMNS.estimate + CELL_MARGIN;
 
@@ -47,13 +50,11 @@ function sumRow({ label, count, amounts }: Sum, spans: [number, number], tinted:
   ]);
 }
 
-/** `covers` holds the lots whose photo is in the package; it is null when there is no photo column. */
-function lotRow(lotRow: Row, colon: string, covers: Set<number> | null): string {
+function lotRow(lotRow: Row, colon: string, covers: Covers): string {
   const { lot, title, estimate, reserve, mark } = lotRow;
   const withdrawn = lot.outcome === 'withdrawn';
-  const photo = covers?.has(lot.lotNumber)
-    ? paragraph('LotPhoto', picture(lot.lotNumber, title, photoSize(lot.photos[0]?.aspect ?? 1)))
-    : '';
+  const aspect = covers?.get(lot.lotNumber);
+  const photo = aspect ? paragraph('LotPhoto', picture(lot.lotNumber, title, photoSize(aspect))) : '';
   const text =
     textParagraph('LotTitle', title) +
     textParagraph('LotDescription', lot.description) +
@@ -82,7 +83,7 @@ function pageSetup(): string {
 }
 
 /** One table a room, under a real heading, since Word's navigation pane skips headings inside tables. */
-export function documentPart(catalogue: Catalogue, covers: Set<number> | null): string {
+export function documentPart(catalogue: Catalogue, covers: Covers): string {
   const { words, organisation, title, sections, rooms, total } = catalogue;
   const leading = [COLUMNS.number + 2 * CELL_MARGIN, ...(covers ? [COLUMNS.photo] : [])];
   const widths = [

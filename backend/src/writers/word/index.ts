@@ -6,7 +6,8 @@ import {
   type Catalogue,
 } from '@art-inventory/core/catalogue';
 import { archive, type ArchiveEntry } from '../archive';
-import { readCovers, type Writer, type WriterTools } from '../writer';
+import { readCovers } from '../covers';
+import type { Writer, WriterTools } from '../writer';
 import { documentPart } from './body';
 import {
   field,
@@ -84,12 +85,12 @@ async function* entries(catalogue: Catalogue, tools: WriterTools): AsyncGenerato
   const rows = allRows(catalogue);
   const withPhotos = showsPhotos(catalogue);
   const nextCover = readCovers(rows, withPhotos, tools);
-  const covers = new Set<number>();
+  const covers = new Map<number, number>();
   for (const { lot } of rows) {
-    const content = await nextCover();
-    if (content) {
-      covers.add(lot.lotNumber);
-      yield { name: `word/${photoPath(lot.lotNumber)}`, content };
+    const cover = await nextCover();
+    if (cover) {
+      covers.set(lot.lotNumber, cover.aspect);
+      yield { name: `word/${photoPath(lot.lotNumber)}`, content: cover.jpeg };
     }
     tools.lotWritten();
   }
@@ -99,7 +100,7 @@ async function* entries(catalogue: Catalogue, tools: WriterTools): AsyncGenerato
     name: 'word/_rels/document.xml.rels',
     content: relations([
       ...parts.map(({ id, kind }): [string, string, string] => [id, `${OFFICE}/${kind}`, `${id}.xml`]),
-      ...[...covers].map((lot): [string, string, string] => [
+      ...[...covers.keys()].map((lot): [string, string, string] => [
         photoRelation(lot),
         `${OFFICE}/image`,
         photoPath(lot),
