@@ -20,7 +20,7 @@ export interface ServerOverrides extends BackendOverrides {
   allowPlainHttp?: boolean;
 }
 
-export interface RunningServer {
+interface RunningServer {
   /** Where it listens, without the API's root. */
   url: string;
   backend: Backend;

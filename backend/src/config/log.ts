@@ -7,7 +7,7 @@ export interface Log {
 }
 
 /** The driver's error, under Drizzle's wrapper. */
-export function rootCause(error: unknown): unknown {
+function rootCause(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 

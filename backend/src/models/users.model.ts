@@ -18,7 +18,7 @@ export const userColumns = {
 
 const current = (condition: SQL) => and(condition, isNull(users.removedAt));
 
-export interface Account {
+interface Account {
   user: User;
   passwordHash: string;
 }

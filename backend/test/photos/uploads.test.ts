@@ -5,8 +5,9 @@ import { crc32 } from 'node:zlib';
 import { LIMITS } from '@art-inventory/core';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { deletion, edit, recordsOf } from '../privacy/estate';
+import { recordsOf } from '../privacy/estate';
 import { keysIn } from '../support';
+import { deletion, edit } from '../support/changes';
 import { catalogueFirstLot, drawnVase, exchange } from '../support/firstLot';
 import { serverForFile } from '../support/suite';
 

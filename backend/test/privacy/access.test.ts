@@ -3,9 +3,10 @@ import { ENDPOINTS } from '@art-inventory/core';
 import { sql } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
 import { keysIn, PASSWORD } from '../support';
+import { deletion, edit } from '../support/changes';
 import { catalogueFirstLot, drawnVase, exchange } from '../support/firstLot';
 import { serverForFile } from '../support/suite';
-import { deletion, dumpOf, edit, finishedExport, recordsOf } from './estate';
+import { dumpOf, finishedExport, recordsOf } from './estate';
 
 const SECRET = 'Cachet-7731';
 const server = await serverForFile();
@@ -75,6 +76,8 @@ async function ownersState() {
   const contents = await Promise.all(keys.map(async (key) => (await files.read(key)).toString('base64')));
   return { rows: rows.filter((row) => row.includes(orgId)), keys, contents };
 }
+// Or the scheduled one might drop the used invitations halfway through.
+await server.backend.services.purge.run('purge');
 const before = await ownersState();
 afterEach(async () => expect(await ownersState()).toEqual(before));
 

@@ -1,21 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { untilOver } from '../exports/estate';
 import { keysIn } from '../support';
 import { exchange } from '../support/firstLot';
-
-export const edit = (kind, recordId, fields, more = {}) => ({
-  id: randomUUID(),
-  kind,
-  recordId,
-  at: Date.now(),
-  seen: Date.now(),
-  fields,
-  ...more,
-});
-
-export const deletion = (kind, recordId) => edit(kind, recordId, { deletedAt: Date.now() });
 
 export const recordsOf = async (member) =>
   Object.fromEntries((await exchange(member)).records.map((record) => [record.id, record]));

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { photoKey } from '../../src/storage/keys';
 import { keysIn } from '../support';
+import { deletion, edit } from '../support/changes';
 import { catalogueFirstLot, drawnVase, exchange } from '../support/firstLot';
 import { serverForFile } from '../support/suite';
-import { deletion, dumpOf, edit, finishedExport, recordsOf } from './estate';
+import { dumpOf, finishedExport, recordsOf } from './estate';
 
 const server = await serverForFile();
 const { database, files, jobs, services } = server.backend;
