@@ -73,8 +73,12 @@ test('a long list holds few rows, reaches its end, and keeps its place', async (
   await button(page, 'Save').click();
   await expect(button(page, /^Lot 598, Astrolabe/)).toBeInViewport();
 
+  for (const name of ['Settings', 'Inventories']) await page.getByRole('tab', { name }).click();
+  await expect(button(page, /^Lot 598,/)).toBeInViewport();
+
   await page.getByRole('searchbox', { name: 'Search lots' }).fill('vase');
   await expect(button(page, /^Lot 1,/)).toBeInViewport();
+  await expect(page.getByRole('searchbox', { name: 'Search lots' })).toBeFocused();
   await button(page, 'Camera').click();
   await button(page, 'Take photo').click();
   await button(page, 'Done').click();
@@ -148,6 +152,8 @@ test.describe('on a desk', () => {
     await page.getByRole('textbox', { name: 'Title' }).fill('Astrolabe');
     await button(page, 'Save').click();
     await expect(button(page, /^Lot 40, Astrolabe/)).toBeInViewport();
+    await button(page, 'Close').click();
+    await expect(page.getByText('Choose a lot')).toBeVisible();
   });
 });
 

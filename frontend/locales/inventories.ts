@@ -47,7 +47,7 @@ export const inventories = bilingual({
       deleteLots_other:
         'Its {{count, number}} lots and their photos will be removed too, for your whole organisation.',
       deleted: '“{{name}}” deleted',
-      deletedElsewhere: 'This inventory was deleted on another device.',
+      deletedElsewhere: 'This inventory was deleted elsewhere. Saving makes a new one with these details.',
       problems: {
         no_name: 'Give the inventory a name',
         too_long: 'At most {{max, number}} characters',
@@ -113,7 +113,8 @@ export const inventories = bilingual({
       deleteLots_other:
         'Ses {{count, number}} lots et leurs photos seront aussi supprimés, pour toute votre organisation.',
       deleted: '« {{name}} » supprimé',
-      deletedElsewhere: 'Cet inventaire a été supprimé sur un autre appareil.',
+      deletedElsewhere:
+        'Cet inventaire a été supprimé ailleurs. Enregistrer en crée un nouveau avec ces informations.',
       problems: {
         no_name: 'Donnez un nom à l’inventaire',
         too_long: '{{max, number}} caractères au plus',

@@ -28,6 +28,9 @@ export const lotList = bilingual({
     keepPhotos: 'Keep photos offline',
     keepPhotosHint: 'Downloads those taken on other devices',
     keepingPhotos: 'The photos will be kept on this device',
+    photosLeft_one: '{{count, number}} photo is not on this device yet',
+    photosLeft_other: '{{count, number}} photos are not on this device yet',
+    photosKept: 'All of them are on this device',
     stopKeeping: 'Stop keeping photos offline',
     waiting: {
       review_one: 'Review {{count, number}} draft',
@@ -144,6 +147,9 @@ export const lotList = bilingual({
     keepPhotos: 'Garder les photos hors ligne',
     keepPhotosHint: 'Télécharge celles prises sur d’autres appareils',
     keepingPhotos: 'Les photos seront gardées sur cet appareil',
+    photosLeft_one: '{{count, number}} photo n’est pas encore sur cet appareil',
+    photosLeft_other: '{{count, number}} photos ne sont pas encore sur cet appareil',
+    photosKept: 'Toutes sont sur cet appareil',
     stopKeeping: 'Ne plus garder les photos hors ligne',
     waiting: {
       review_one: 'Relire {{count, number}} fiche',

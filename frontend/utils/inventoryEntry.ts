@@ -24,16 +24,26 @@ export function blankDetails(today: string): InventoryDetails {
   };
 }
 
+export function detailsOf({
+  name,
+  type,
+  clientName,
+  saleRef,
+  location,
+  date,
+  notes,
+}: InventoryDetails): InventoryDetails {
+  return { name, type, clientName, saleRef, location, date, notes };
+}
+
 export function entryOf(details: InventoryDetails, locale: Locale): Entry {
-  const { name, type, clientName, saleRef, location, date, notes } = details;
+  const { clientName, saleRef, location, date } = details;
   return {
-    name,
-    type,
+    ...details,
     clientName: clientName ?? '',
     saleRef: saleRef ?? '',
     location: location ?? '',
     date: formatDay(date, locale),
-    notes,
   };
 }
 

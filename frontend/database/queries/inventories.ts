@@ -1,5 +1,6 @@
 import type { Inventory } from '@art-inventory/core';
 import { BODY, groupBy, readRecord, selectRecords } from '../records';
+import { readSetting } from '../settings';
 import type { Tx } from '../tx';
 import { NOTHING_PENDING, pendingByInventory, type Pending } from './pending';
 import { TALLY, type TallyRow } from './totals';
@@ -75,4 +76,16 @@ export async function strandedLots(tx: Tx, { everyones }: { everyones: boolean }
     if (lots.length > 0) stranded.push({ inventory, lotIds: lots.map(({ id }) => id) });
   }
   return stranded;
+}
+
+/** How many of an inventory's photos this device lacks; undefined unless they are kept for offline use. */
+export async function photosLeftToKeep(tx: Tx, inventoryId: string): Promise<number | undefined> {
+  if (!(await readSetting(tx, 'keptInventories'))?.includes(inventoryId)) return undefined;
+  const [row] = await tx.all<{ missing: number }>(
+    `SELECT count(*) AS missing FROM lot_index CROSS JOIN records ON parent_id = lot_index.id
+     LEFT JOIN photo_files ON photo_id = records.id
+     WHERE inventory_id = ? AND photo_id IS NULL AND ${BODY} ->> 'deletedAt' IS NULL`,
+    inventoryId,
+  );
+  return row?.missing;
 }

@@ -3,8 +3,9 @@ import { deleteInventory } from '@/database/actions/inventories';
 import { deleteLots } from '@/database/actions/lots';
 import { combineLots, rehouseLots, setOnLots, transferLots } from '@/database/actions/selection';
 import { applyEdits } from '@/database/edits';
-import { strandedLots, summariseInventories } from '@/database/queries/inventories';
+import { photosLeftToKeep, strandedLots, summariseInventories } from '@/database/queries/inventories';
 import { previewRenumbering } from '@/database/queries/renumbering';
+import { writeSetting } from '@/database/settings';
 import { readEntry } from '@/utils/inventoryEntry';
 import { historiesOf, searchInventories } from '@/utils/inventoryHistory';
 import { ESTATE, syncAll } from '../support/device';
@@ -52,6 +53,20 @@ test('a card counts its own unsent photos, even once the records have synced', a
   );
   expect(pending.get(estate)).toEqual({ records: 0, photos: 2, stuck: 0 });
   expect(pending.get(other)).toEqual({ records: 0, photos: 0, stuck: 0 });
+});
+
+test('a kept inventory counts the photos that have yet to arrive', async () => {
+  const { marie, paul, estate } = office;
+  await marie.makeLots(estate, 1, { photos: 2 });
+  await syncAll(marie, paul);
+  const left = () => paul.read((tx) => photosLeftToKeep(tx, estate));
+  expect(await left()).toBeUndefined();
+  await paul.write((tx) => writeSetting(tx, 'keptInventories', [estate]));
+  expect(await left()).toBe(2);
+  marie.goOnline();
+  await marie.workspace.sync.flush(estate);
+  paul.goOnline();
+  await expect.poll(left, { timeout: 60_000 }).toBe(0);
 });
 
 test('lots that outlive their inventory are offered to their author or an admin, and keep their numbers', async () => {

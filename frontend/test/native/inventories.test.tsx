@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { BackHandler, Platform, TurboModuleRegistry } from 'react-native';
+import { deleteInventory } from '@/database/actions/inventories';
 import { nextLotNumber } from '@/database/numbers';
 import { readSetting } from '@/database/settings';
 import {
@@ -20,7 +22,7 @@ jest.mock('react-native-date-picker', () => {
   mockWheelsLoaded();
   return {
     __esModule: true,
-    default: (props) => require('react').createElement('Wheels', { ...props, testID: 'wheels' }),
+    default: 'Wheels',
   };
 });
 
@@ -74,7 +76,7 @@ test('the date wheels open on the saved day, and a day picked at any hour is tha
   for (const picked of [new Date(2024, 2, 31, 0, 0), new Date(2024, 2, 31, 23, 59)]) {
     await tap('Edit');
     await tap('Open the calendar');
-    const { props } = screen.getByTestId('wheels');
+    const { props } = screen.UNSAFE_getByType('Wheels');
     expect([props.modal, props.mode, props.locale, String(props.date.getDate())]).toEqual([
       true,
       'date',
@@ -110,6 +112,24 @@ test('typed text outlasts a kill and a full disk, and goes only when discarded',
   await tap('Discard');
   await tap('New inventory');
   expect((await screen.findByLabelText('Notes')).props.value).toBe('');
+});
+
+test('a deletion leaves nothing to go back to, and one made elsewhere loses no typing', async () => {
+  const { id } = await openEstate([{}]);
+  await tap('Edit');
+  await tap('Delete inventory');
+  await tap('Delete');
+  await screen.findByText('No inventories yet – create your first one.');
+  expect(router.canGoBack()).toBe(false);
+  await tap('Undo');
+
+  await tap(/^Estate A, Client, 1 lot,/);
+  await tap('Edit');
+  await fill('Client name', 'Dupont');
+  await act(() => workspace().store.write((tx) => deleteInventory(tx, id)));
+  await screen.findByText(/was deleted elsewhere/);
+  await tap('Save');
+  await screen.findByText('Client · Dupont · 12 March 2026');
 });
 
 test('check 11: a search shows only the lots whose title or description contains it', async () => {

@@ -1,16 +1,19 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hash from 'lucide-react-native/icons/hash';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
+import { IconButton } from '@/components/ui/IconButton';
+import { photosLeftToKeep } from '@/database/queries/inventories';
 import type { RoughSize } from '@/database/queries/lots';
 import { readSetting, writeSetting } from '@/database/settings';
 import { useAppState } from '@/hooks/useAppState';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useWorkspace } from '@/hooks/useWorkspace';
 import { useWrite } from '@/hooks/useWrite';
 import { showToast } from '@/store/notices';
 import { NumberingDialog } from './NumberingDialog';
@@ -28,9 +31,18 @@ export function InventoryMenu({ inventoryId, size, onSelect, onLastLot }: Invent
   const write = useWrite();
   const [dialog, setDialog] = useState<'numbering' | 'renumber'>();
   const connected = useAppState(({ sync }) => sync.online && sync.reachable);
-  const kept = useLiveQuery(
-    async (tx) => (await readSetting(tx, 'keptInventories'))?.includes(inventoryId),
-    [inventoryId],
+  const { store } = useWorkspace();
+  // Counted when the menu opens: after every write would be too often.
+  const [photosLeft, setPhotosLeft] = useState<number>();
+  const trigger = (open: () => void) => (
+    <IconButton
+      icon={Ellipsis}
+      label={t('lotList.more')}
+      onPress={async () => {
+        setPhotosLeft(await store.read((tx) => photosLeftToKeep(tx, inventoryId)));
+        open();
+      }}
+    />
   );
 
   async function keepPhotos(keep: boolean) {
@@ -46,6 +58,7 @@ export function InventoryMenu({ inventoryId, size, onSelect, onLastLot }: Invent
     <>
       <ActionMenu
         label={t('lotList.more')}
+        trigger={trigger}
         actions={[
           size !== 'empty' && {
             icon: ListChecks,
@@ -54,8 +67,14 @@ export function InventoryMenu({ inventoryId, size, onSelect, onLastLot }: Invent
             onPress: onSelect,
           },
           size === 'long' && { icon: ArrowDownToLine, label: t('lotList.lastLot'), onPress: onLastLot },
-          kept
-            ? { icon: CloudOff, label: t('lotList.stopKeeping'), onPress: () => keepPhotos(false) }
+          photosLeft !== undefined
+            ? {
+                icon: CloudOff,
+                label: t('lotList.stopKeeping'),
+                hint:
+                  photosLeft > 0 ? t('lotList.photosLeft', { count: photosLeft }) : t('lotList.photosKept'),
+                onPress: () => keepPhotos(false),
+              }
             : {
                 icon: CloudDownload,
                 label: t('lotList.keepPhotos'),

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { SEARCHED_LIST } from '../searchedList';
 import { BlankRow, LotRow } from './LotRow';
 import type { LotWindow } from './useLotListing';
 import type { Spotlight } from './useSpotlight';
@@ -8,7 +9,6 @@ import type { Spotlight } from './useSpotlight';
 /** In points. Each row drawn out of sight delays those in view. */
 const ROW_AHEAD = 120;
 const AT_ONCE = { minimumViewTime: 0 };
-const NO_ANCHORING = { disabled: true };
 
 export type OpenLot = (lotId: string, options?: { review: boolean }) => void;
 
@@ -83,9 +83,7 @@ export const LotList = memo(function LotList({
       onViewableItemsChanged={({ viewableItems: [first] }) => first && follow(first.index ?? 0)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...SEARCHED_LIST}
       contentContainerStyle={{ paddingBottom }}
     />
   );

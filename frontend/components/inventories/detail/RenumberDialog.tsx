@@ -49,7 +49,8 @@ export function RenumberDialog({ inventoryId, onClose }: { inventoryId: string; 
           ? { label: t('lotList.renumber.title'), busy: Boolean(sent), onPress: renumber }
           : undefined
       }
-      onClose={onClose}
+      // It stays until the server has answered, so that a failure is seen.
+      onClose={() => !sent && onClose()}
     >
       {problem && !sent && <Callout tint="danger" message={t(`lotList.renumber.${problem}`)} />}
       {count > 0 && (

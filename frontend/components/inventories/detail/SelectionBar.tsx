@@ -9,12 +9,12 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Glyph } from '@/components/ui/Glyph';
 import { Tap } from '@/components/ui/Tap';
 import { Type } from '@/components/ui/Type';
-import { shadows } from '@/constants/tokens';
+import { palette, shadows } from '@/constants/tokens';
 import { FLOATING_BUTTON_ROOM, useBottomClearance } from '@/hooks/useBottomClearance';
 import { useLocale } from '@/hooks/usePreferences';
 import { useToastFloor } from '@/hooks/useToastFloor';
@@ -40,7 +40,7 @@ export function SelectionBar({ inventoryId, ticked, onDone }: SelectionBarProps)
   const button = (icon: LucideIcon, label: string, onPress: () => void) => (
     <Tap
       aria-label={label}
-      disabled={count === 0}
+      disabled={count === 0 || actions.busy}
       onPress={onPress}
       className="flex-1 items-center justify-center gap-0.5 py-2"
     >
@@ -86,6 +86,13 @@ export function SelectionBar({ inventoryId, ticked, onDone }: SelectionBarProps)
           { icon: Trash, label: t('common.delete'), destructive: true, onPress: actions.remove },
         ]}
       />
+      {actions.busy && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={palette.page}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {dialog === 'room' && (
         <RoomDialog inventoryId={inventoryId} {...choosing((room: string) => actions.set('room', room))} />
       )}

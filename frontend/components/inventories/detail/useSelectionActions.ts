@@ -1,4 +1,5 @@
 import { LIMITS, type Inventory, type LotFields } from '@art-inventory/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { combineLots, discardLots, setOnLots, transferLots, type Undo } from '@/database/actions/selection';
 import { stillIn } from '@/database/queries/lots';
@@ -11,23 +12,27 @@ export function useSelectionActions(inventoryId: string, ticked: ReadonlySet<str
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const undoable = useUndoable();
+  const [busy, setBusy] = useState(false);
   const count = ticked.size;
   // A sync may have deleted or moved some since they were ticked.
   const present = (tx: Tx) => stillIn(tx, inventoryId, [...ticked]);
 
   async function apply(message: string, action: (tx: Tx, ids: string[]) => Promise<Undo>) {
-    if (
-      await undoable(message, async (tx) =>
-        action(
-          tx,
-          (await present(tx)).map(({ id }) => id),
-        ),
-      )
-    )
-      onDone();
+    setBusy(true);
+    const saved = await undoable(message, async (tx) =>
+      action(
+        tx,
+        (await present(tx)).map(({ id }) => id),
+      ),
+    );
+    setBusy(false);
+    if (saved) onDone();
   }
 
   return {
+    /** Thousands of lots take a few seconds. */
+    busy,
+
     set: <Field extends 'room' | 'category' | 'outcome'>(field: Field, value: LotFields[Field]) =>
       apply(t('lotList.selection.changed', { count }), (tx, ids) => setOnLots(tx, ids, field, value)),
 

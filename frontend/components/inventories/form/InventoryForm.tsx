@@ -31,7 +31,10 @@ interface InventoryFormProps {
 export function InventoryForm({ inventory, unsaved, earlier }: InventoryFormProps) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { entry, details, problems, type, save, remove } = useInventoryForm(inventory, unsaved);
+  const { entry, details, problems, deletedElsewhere, type, save, remove } = useInventoryForm(
+    inventory,
+    unsaved,
+  );
   const inputs = useRef<Partial<Record<TextEntry, TextInput | null>>>({});
   const [lastFocused, setLastFocused] = useState<TextEntry>();
   const [checked, setChecked] = useState<readonly EntryField[]>([]);
@@ -94,9 +97,7 @@ export function InventoryForm({ inventory, unsaved, earlier }: InventoryFormProp
 
   return (
     <FormBody footer={<Button label={t('common.save')} onPress={submit} className="flex-1" />}>
-      {inventory?.deletedAt ? (
-        <Callout tint="warning" message={t('inventories.form.deletedElsewhere')} />
-      ) : null}
+      {deletedElsewhere && <Callout tint="warning" message={t('inventories.form.deletedElsewhere')} />}
       {textField('name', { autoFocus: !inventory })}
       <Labelled label={t('inventories.form.type')}>
         <Segments

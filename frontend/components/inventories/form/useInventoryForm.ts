@@ -16,7 +16,15 @@ import { useLocale } from '@/hooks/usePreferences';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { useWrite } from '@/hooks/useWrite';
 import { askToConfirm } from '@/store/notices';
-import { blankDetails, entryOf, readEntry, type Entry, type EntryField } from '@/utils/inventoryEntry';
+import { goBack } from '@/utils/goBack';
+import {
+  blankDetails,
+  detailsOf,
+  entryOf,
+  readEntry,
+  type Entry,
+  type EntryField,
+} from '@/utils/inventoryEntry';
 import { useUndoable } from '../useUndoable';
 
 /** Where a form's unsaved text outlasts a kill or a reload. */
@@ -32,9 +40,10 @@ export function useInventoryForm(inventory: Inventory | undefined, unsaved: Part
   const navigation = useNavigation();
   const [today] = useState(() => localDay(new Date()));
   const [typed, setTyped] = useState(unsaved);
+  const [deletedHere, setDeletedHere] = useState(false);
   const leaving = useRef(false);
 
-  const saved = inventory ?? blankDetails(today);
+  const saved = inventory ? detailsOf(inventory) : blankDetails(today);
   const savedEntry = entryOf(saved, locale);
   const { changes, problems } = readEntry(typed, saved, today);
   const keepTyping = (tx: Tx, texts?: Partial<Entry>) => writeSetting(tx, typingKey(inventory?.id), texts);
@@ -67,7 +76,7 @@ export function useInventoryForm(inventory: Inventory | undefined, unsaved: Part
     leaving.current = true;
     const written = await write(async (tx) => {
       await keepTyping(tx);
-      if (!inventory) return createInventory(tx, { ...saved, ...changes });
+      if (inventory?.deletedAt !== null) return createInventory(tx, { ...saved, ...changes });
       await editInventory(tx, inventory.id, changes);
       return inventory.id;
     });
@@ -84,15 +93,20 @@ export function useInventoryForm(inventory: Inventory | undefined, unsaved: Part
       destructive: true,
     });
     if (!agreed) return;
+    setDeletedHere(true);
     leaving.current = await undoable(t('inventories.form.deleted', { name }), async (tx) => {
       await keepTyping(tx);
       const lotIds = await deleteInventory(tx, id);
       return (later) => restoreInventory(later, id, lotIds);
     });
-    if (leaving.current) router.dismissTo('/');
+    if (!leaving.current) return setDeletedHere(false);
+    // In two steps: from above the tabs, the list would be pushed on top of the deleted inventory.
+    goBack();
+    router.dismissTo('/');
   }
 
   return {
+    deletedElsewhere: Boolean(inventory?.deletedAt) && !deletedHere,
     entry: { ...savedEntry, ...typed },
     details: { ...saved, ...changes },
     problems,

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,6 +9,7 @@ import { Segments } from '@/components/ui/Segments';
 import type { InventorySummary } from '@/database/queries/inventories';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { GROUPINGS, historiesOf, searchInventories, type Grouping } from '@/utils/inventoryHistory';
+import { SEARCHED_LIST } from '../searchedList';
 import { HistoryHeading } from './HistoryHeading';
 import { InventoryTile } from './InventoryTile';
 import { StrandedNotices } from './StrandedNotices';
@@ -25,6 +26,7 @@ export const InventoryShelf = memo(function InventoryShelf({ summaries }: { summ
       ? found
       : historiesOf(found, grouping).flatMap((history) => [history, ...history.members]);
   }, [summaries, search, grouping]);
+  const list = useRef<FlashListRef<(typeof items)[number]>>(null);
   const unnamed = grouping === 'none' ? '' : t(`inventories.ungrouped.${grouping}`);
 
   return (
@@ -32,10 +34,14 @@ export const InventoryShelf = memo(function InventoryShelf({ summaries }: { summ
       <SearchBox
         label={t('inventories.search')}
         value={search}
-        onChangeText={setSearch}
+        onChangeText={(text) => {
+          setSearch(text);
+          list.current?.scrollToOffset({ offset: 0, animated: false });
+        }}
         className="mx-gutter mb-2"
       />
       <FlashList
+        ref={list}
         data={items}
         keyExtractor={(item) => ('members' in item ? `history ${item.key}` : item.inventory.id)}
         getItemType={(item) => ('members' in item ? 'history' : 'inventory')}
@@ -65,9 +71,7 @@ export const InventoryShelf = memo(function InventoryShelf({ summaries }: { summ
             message={t('inventories.noMatchHint')}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...SEARCHED_LIST}
         contentContainerStyle={{ paddingBottom }}
       />
     </>
