@@ -17,6 +17,8 @@ import { Reducer } from './reducer';
 import { mendAfterKill } from './resume';
 import { createSweeper } from './sweeper';
 
+const RECOUNT_MS = 300;
+
 export interface IntakeProgress {
   /** Picked files that are not on the shelf yet. */
   toCopy: number;
@@ -35,13 +37,17 @@ export class Intake {
   private readonly ready: Promise<void>;
   private readonly recovered: Promise<void>;
   private readonly unsubscribe: () => void;
+  private recount: ReturnType<typeof setTimeout> | undefined;
   private stopped = false;
 
   constructor(private readonly parts: IntakeParts) {
-    const moved = () => void this.moved().catch(this.report);
-    this.copier = new Copier(parts, { onCopied: moved, roomFreed: () => this.reducer.pool.settled() });
+    const onCopied = () => {
+      this.reducer.pool.wake();
+      this.moved();
+    };
+    this.copier = new Copier(parts, { onCopied, roomFreed: () => this.reducer.pool.settled() });
     const notOnShelf = () => [...this.shotsComing, ...this.copier.waitingIds()];
-    this.reducer = new Reducer(parts, { notOnShelf, onSettled: moved });
+    this.reducer = new Reducer(parts, { notOnShelf, onSettled: this.moved });
     this.sweeper = createSweeper(parts, () => [...this.reducer.underWay, ...notOnShelf()]);
     this.unsubscribe = parts.store.subscribe(() => this.sweeper.wake());
     this.ready = mendAfterKill(parts)
@@ -49,14 +55,14 @@ export class Intake {
       .then(() => {
         this.reducer.pool.setOpen(true);
         this.sweeper.setOpen(true);
-        moved();
+        this.moved();
       });
     this.recovered = this.recoverPick().catch(this.report);
   }
 
   /**
    * Gives the shot's id once it would survive a kill. Its row is written while the camera works.
-   * Throws `TooManyPhotos`.
+   * No live query is told, as rereading them all would hold up the shutter. Throws `TooManyPhotos`.
    */
   async keepShot(tray: Tray, shoot: () => Promise<LooseFile>): Promise<string> {
     const { shelf, store } = this.parts;
@@ -65,7 +71,9 @@ export class Intake {
     this.shotsComing.add(id);
     const steps = await Promise.allSettled([
       shoot().then((file) => shelf.keep(id, 'original', file)),
-      store.write((tx) => putInTray(tx, tray, [{ id, name: null, fingerprint: null, lotKey: null }])),
+      store.write((tx) => putInTray(tx, tray, [{ id, name: null, fingerprint: null, lotKey: null }]), {
+        quiet: true,
+      }),
     ]);
     try {
       const failure = steps.find((step) => step.status === 'rejected');
@@ -76,7 +84,6 @@ export class Intake {
     } finally {
       this.shotsComing.delete(id);
       this.reducer.pool.wake();
-      this.sweeper.wake();
     }
   }
 
@@ -102,7 +109,7 @@ export class Intake {
     const taken = sortPicks(this.parts, tray, files, await store.read((tx) => roomIn(tx, tray)));
     if (taken.length > 0)
       await this.copier.copy(tray, taken, () => store.write((tx) => putInTray(tx, tray, taken)));
-    await this.moved();
+    await this.count();
     return taken.map(({ id }) => id);
   }
 
@@ -123,7 +130,7 @@ export class Intake {
   async discard(ids: string[]): Promise<void> {
     await this.parts.store.write((tx) => discardFromTray(tx, ids));
     this.copier.cancel(ids);
-    await this.moved();
+    this.moved();
   }
 
   /** Moves a photo up the queue for as long as a screen waits for it. Returns the way to stop. */
@@ -141,6 +148,7 @@ export class Intake {
   /** Call it before the workspace closes. */
   async stop(): Promise<void> {
     this.stopped = true;
+    clearTimeout(this.recount);
     this.unsubscribe();
     await Promise.all([this.ready, this.recovered]);
     this.copier.cancel(this.copier.waitingIds());
@@ -149,9 +157,16 @@ export class Intake {
 
   private report = (error: unknown) => this.parts.onNotice({ kind: 'device_error', error });
 
-  private async moved(): Promise<void> {
+  /** Counts at most a few times a second, however fast files go by. */
+  private moved = (): void => {
     if (this.stopped) return;
-    this.reducer.pool.wake();
+    this.recount ??= setTimeout(() => {
+      this.recount = undefined;
+      this.count().catch(this.report);
+    }, RECOUNT_MS);
+  };
+
+  private async count(): Promise<void> {
     this.sweeper.wake();
     const toReduce = await this.parts.store.read(countUnreduced);
     const before = this.progress;

@@ -24,7 +24,7 @@ export function CaptureScreen({ inventoryId, lotId }: { inventoryId: string; lot
   const [leaving, setLeaving] = useState<{ goOn: () => void }>();
   const { tray, burst, shooting, shoot, close, nextLot, discard } = useBurst(inventoryId, lotId, camera);
   const shots = burst?.shots ?? [];
-  const leave = useLeaveGuard(shots.length > 0, (goOn) => setLeaving({ goOn }));
+  const leave = useLeaveGuard(shots.length > 0 || shooting, (goOn) => setLeaving({ goOn }));
   const picksJoinBurst = shots.length > 0 || !!lotId;
   const gallery = useGallery(picksJoinBurst ? tray : { kind: 'import', ownerId: inventoryId }, {
     takesDrops: true,
@@ -76,7 +76,7 @@ export function CaptureScreen({ inventoryId, lotId }: { inventoryId: string; lot
       />
       {leaving && (
         <LeaveBurstDialog
-          count={shots.length}
+          count={shots.length || 1}
           lotNumber={burst.lotNumber}
           onStay={() => setLeaving(undefined)}
           onAnswer={async (keep) => {

@@ -44,7 +44,7 @@ export function ImportScreen({ inventoryId }: { inventoryId: string }) {
   const navigation = useNavigation();
   if (selection === undefined) return <Spinner />;
   if (selection === null) return <GonePage />;
-  const { tiles, lotCount, duplicateIds, overCap } = selection;
+  const { tiles, lotCount, duplicateIds, overCap, toggleCut } = selection;
   const discard = (ids: string[]) => intake.discard(ids).catch(showSaveFailure);
 
   async function create() {
@@ -124,9 +124,8 @@ export function ImportScreen({ inventoryId }: { inventoryId: string }) {
       }
     >
       <SplitGrid
-        inventoryId={inventoryId}
         tiles={tiles}
-        canCut={mode === 'split' && !creating}
+        onCut={mode === 'split' && !creating ? toggleCut : undefined}
         header={header}
         onRemove={(id) => void discard([id])}
       />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Glyph } from '@/components/ui/Glyph';
 import { Tap } from '@/components/ui/Tap';
@@ -21,7 +22,7 @@ async function lastShotLot(tx: Tx, inventoryId: string) {
 }
 
 /** The lot just made, with its title once the draft arrives. */
-export function LastLotChip({ inventoryId }: { inventoryId: string }) {
+export const LastLotChip = memo(function LastLotChip({ inventoryId }: { inventoryId: string }) {
   const { t } = useTranslation();
   const online = useAppState((state) => state.sync.online);
   const last = useLiveQuery((tx) => lastShotLot(tx, inventoryId), [inventoryId]);
@@ -47,4 +48,4 @@ export function LastLotChip({ inventoryId }: { inventoryId: string }) {
       <Glyph icon={ChevronRight} size={16} tone="muted" />
     </Tap>
   );
-}
+});

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +27,14 @@ interface LotStripProps {
 }
 
 /** The camera's top band, with the number large enough to copy onto a sticker. */
-export function LotStrip({ inventoryId, inventoryName, lotNumber, isNewLot, flash, onFlash }: LotStripProps) {
+export const LotStrip = memo(function LotStrip({
+  inventoryId,
+  inventoryName,
+  lotNumber,
+  isNewLot,
+  flash,
+  onFlash,
+}: LotStripProps) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -65,4 +73,4 @@ export function LotStrip({ inventoryId, inventoryName, lotNumber, isNewLot, flas
       )}
     </View>
   );
-}
+});

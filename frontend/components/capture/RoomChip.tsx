@@ -1,6 +1,6 @@
 import { LIMITS } from '@art-inventory/core';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -46,7 +46,7 @@ function RoomDialog({
 }
 
 /** The room that new lots get, until it is changed. */
-export function RoomChip({ inventoryId }: { inventoryId: string }) {
+export const RoomChip = memo(function RoomChip({ inventoryId }: { inventoryId: string }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const room = useLiveQuery((tx) => readSetting(tx, `room:${inventoryId}`), [inventoryId]) ?? '';
@@ -62,4 +62,4 @@ export function RoomChip({ inventoryId }: { inventoryId: string }) {
       {open && <RoomDialog inventoryId={inventoryId} room={room} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});

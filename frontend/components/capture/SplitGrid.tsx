@@ -1,9 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { sizes } from '@/constants/tokens';
-import { toggleCut } from '@/database/actions/trays';
-import { useWrite } from '@/hooks/useWrite';
 import { ShotViewer } from './ShotViewer';
 import { SplitTile } from './SplitTile';
 import type { ImportTile } from './useImport';
@@ -14,23 +12,17 @@ const PADDING = { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter }
 const STILL = { disabled: true };
 
 interface SplitGridProps {
-  inventoryId: string;
   tiles: ImportTile[];
-  canCut: boolean;
+  onCut?: (photoId: string) => void;
   header: ReactElement;
   onRemove: (photoId: string) => void;
 }
 
 /** Photos keep their place whatever is cut or joined, so that the next tap lands where it was aimed. */
-export function SplitGrid({ inventoryId, tiles, canCut, header, onRemove }: SplitGridProps) {
-  const write = useWrite();
+export function SplitGrid({ tiles, onCut, header, onRemove }: SplitGridProps) {
   const [viewedId, setViewedId] = useState<string>();
   const width = Math.min(useWindowDimensions().width, sizes.page) - 2 * sizes.gutter;
   const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / TILE_WIDTH));
-  const cut = useCallback(
-    (photoId: string) => void write((tx) => toggleCut(tx, inventoryId, photoId)),
-    [write, inventoryId],
-  );
   const viewed = tiles.find(({ id }) => id === viewedId);
   return (
     <View className="flex-1">
@@ -39,7 +31,7 @@ export function SplitGrid({ inventoryId, tiles, canCut, header, onRemove }: Spli
         numColumns={columns}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <SplitTile {...item} onCut={canCut && index > 0 ? cut : undefined} onView={setViewedId} />
+          <SplitTile {...item} onCut={index > 0 ? onCut : undefined} onView={setViewedId} />
         )}
         ListHeaderComponent={header}
         contentContainerStyle={PADDING}

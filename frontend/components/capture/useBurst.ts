@@ -31,14 +31,17 @@ export function useBurst(
   // Next lot shows at once. Its shots are already on disk, and come back if the lot cannot be made.
   const [closing, setClosing] = useState<number>();
   if (closing !== undefined && closing !== stored?.lotNumber) setClosing(undefined);
-  // The shutter can come back before the query has its shot, and Next lot and Back must count it.
-  const [unlistedId, setUnlistedId] = useState<string>();
-  if (stored?.shots.some(({ id }) => id === unlistedId)) setUnlistedId(undefined);
-  const listed =
+  // A shot tells no live query, so it is listed here until a later read has it.
+  const [unread, setUnread] = useState<{ id: string; lotNumber?: number }[]>([]);
+  const stillUnread = unread.filter(({ id }) => !stored?.shots.some((shot) => shot.id === id));
+  if (stillUnread.length < unread.length) setUnread(stillUnread);
+
+  const read =
     stored?.numberAfter && stored.lotNumber === closing
-      ? { ...stored, lotNumber: stored.numberAfter, shots: [], isFull: false }
+      ? { ...stored, lotNumber: stored.numberAfter, shots: [], room: LIMITS.photosPerLot }
       : stored;
-  const burst = listed && unlistedId ? { ...listed, shots: [...listed.shots, { id: unlistedId }] } : listed;
+  const added = stillUnread.filter(({ lotNumber }) => lotNumber === read?.lotNumber);
+  const burst = read && { ...read, shots: [...read.shots, ...added], isFull: added.length >= read.room };
 
   function showFailure(error: unknown): undefined {
     const full = t('camera.instructions.full', { cap: LIMITS.photosPerLot });
@@ -63,18 +66,21 @@ export function useBurst(
   async function shoot() {
     setShooting(true);
     feelShot();
-    await inTurn(async () => setUnlistedId(await intake.keepShot(tray, expose)));
+    await inTurn(async () => {
+      const id = await intake.keepShot(tray, expose);
+      setUnread((before) => [...before, { id, lotNumber: burst?.lotNumber }]);
+    });
     setShooting(false);
   }
 
   /** Gives the lot that was made, null when none was, and undefined after a failure. */
   const close = () =>
     inTurn(async () => {
-      setUnlistedId(undefined);
       await intake.copied(tray);
       if (lotId) return store.write((tx) => emptyIntoLot(tx, tray)).then(() => null);
       const lot = await store.write((tx) => closeBurst(tx, inventoryId, defaultCurrency));
       if (!lot) return null;
+      setUnread([]);
       drafts.hurry(lot.id);
       feelLotClosed();
       return lot;
@@ -82,14 +88,13 @@ export function useBurst(
 
   async function nextLot() {
     setClosing(stored?.lotNumber);
-    setUnlistedId(undefined);
     if (!(await close())) setClosing(undefined);
   }
 
   const discard = (ids: string[]) =>
-    inTurn(() => {
-      setUnlistedId(undefined);
-      return intake.discard(ids);
+    inTurn(async () => {
+      await intake.discard(ids);
+      setUnread((before) => before.filter(({ id }) => !ids.includes(id)));
     });
 
   return { tray, burst, shooting, shoot, close, nextLot, discard };

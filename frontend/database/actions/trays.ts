@@ -107,19 +107,23 @@ export async function closeImport(
   return lots;
 }
 
+export interface Regrouping {
+  ids: string[];
+  lotKey: string;
+}
+
 /** Starts a new lot at this photo or, if one starts there, joins it to the lot before. */
-export async function toggleCut(tx: Tx, inventoryId: string, photoId: string): Promise<void> {
-  const lots = splitIntoLots(await photosIn(tx, { kind: 'import', ownerId: inventoryId }));
-  const index = lots.findIndex((photos) => photos.some(({ id }) => id === photoId));
-  const lot = lots[index] ?? [];
-  const position = lot.findIndex(({ id }) => id === photoId);
+export function cutOrJoin(photos: TrayPhoto[], photoId: string): Regrouping | undefined {
+  const lots = splitIntoLots(photos);
+  const index = lots.findIndex((lot) => lot.some(({ id }) => id === photoId));
+  const ids = (lots[index] ?? []).map(({ id }) => id);
+  const position = ids.indexOf(photoId);
   const lotKey = position > 0 ? photoId : lots[index - 1]?.[0]?.lotKey;
-  if (lotKey)
-    await tx.run(
-      `UPDATE incoming_photos SET lot_key = ? WHERE id IN ${EACH}`,
-      lotKey,
-      idsOf(lot.slice(position)),
-    );
+  return lotKey ? { ids: ids.slice(position), lotKey } : undefined;
+}
+
+export function regroup(tx: Tx, { ids, lotKey }: Regrouping): Promise<void> {
+  return tx.run(`UPDATE incoming_photos SET lot_key = ? WHERE id IN ${EACH}`, lotKey, JSON.stringify(ids));
 }
 
 /** Only those still in a tray. Their files go soon after. */

@@ -127,10 +127,10 @@ export async function readBurst(tx: Tx, inventoryId: string, tray: Tray) {
   const burst = { inventoryName: inventory.name, shots, numberAfter: undefined };
   if (tray.ownerId !== inventoryId) {
     const lotNumber = (await readLot(tx, tray.ownerId))?.lot.lotNumber;
-    return lotNumber ? { ...burst, lotNumber, isFull: (await roomIn(tx, tray)) === 0 } : null;
+    return lotNumber ? { ...burst, lotNumber, room: await roomIn(tx, tray) } : null;
   }
   const [first = 1, second] = await comingNumbers(tx, inventory, 2);
   const lotNumber = (shots.length > 0 && (await readSetting(tx, `burstNumber:${inventoryId}`))) || first;
   const numberAfter = lotNumber === first ? second : first;
-  return { ...burst, lotNumber, numberAfter, isFull: shots.length >= LIMITS.photosPerLot };
+  return { ...burst, lotNumber, numberAfter, room: LIMITS.photosPerLot - shots.length };
 }

@@ -1,7 +1,7 @@
 import { LIMITS, tombstoneOf } from '@art-inventory/core';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { TooManyPhotos } from '@/database/actions/photoFiles';
-import { closeBurst, closeImport, toggleCut } from '@/database/actions/trays';
+import { closeBurst, closeImport, cutOrJoin, regroup } from '@/database/actions/trays';
 import { countLoosePhotos, photosIn, splitIntoLots, unfinishedTrays } from '@/database/queries/trays';
 import { writeSetting } from '@/database/settings';
 import { syncAll } from '../support/device';
@@ -89,7 +89,11 @@ describe('an import', () => {
     );
     expect(await proposal()).toEqual(['1_1.jpg 1_2.jpg 1_3.jpg', '2_1.jpg', '3_1.jpg']);
     const photos = await waiting();
-    for (const index of [0, 1, 4]) await marie.write((tx) => toggleCut(tx, office.estate, photos[index].id));
+    expect(cutOrJoin(photos, photos[0].id)).toBeUndefined();
+    for (const index of [1, 4]) {
+      const change = cutOrJoin(await waiting(), photos[index].id);
+      await marie.write((tx) => regroup(tx, change));
+    }
     await bench.intake.copied(selection);
     await bench.kill();
     expect(await proposal()).toEqual(['1_1.jpg', '1_2.jpg 1_3.jpg', '2_1.jpg 3_1.jpg']);
@@ -212,7 +216,7 @@ describe('no file is left behind by', () => {
     bench.freeDecoder();
     await bench.until(() => expect(bench.kept).toContain('reduced 1.jpg'));
     await bench.untilCopies(NONE);
-    expect(bench.intake.progress).toEqual({ toCopy: 0, toReduce: 0, total: 0 });
+    await bench.until(() => expect(bench.intake.progress).toEqual({ toCopy: 0, toReduce: 0, total: 0 }));
   });
 
   test('a kill between a shot and its row', async () => {
