@@ -47,16 +47,18 @@ export const LotList = memo(function LotList({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [held.filter]);
   // A lot just made has a position before the list has grown to it.
   const reachable = laidOut && spotlight !== undefined && spotlight.position < length;
+  // A far jump lands among blank rows, so it is adjusted once the real ones have their heights.
+  const isRead = reachable && held.rows[spotlight.position - held.offset] !== undefined;
   const shown = useRef<Spotlight>(undefined);
   useEffect(() => {
     if (!reachable || !list.current || shown.current === spotlight) return;
-    shown.current = spotlight;
+    if (isRead) shown.current = spotlight;
     const index = spotlight.position;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     // The last two rows in view lie under the floating button and bar.
     if (index < startIndex || index > endIndex - 2)
       void list.current.scrollToIndex({ index, viewPosition: 0.4 });
-  }, [reachable, spotlight]);
+  }, [reachable, isRead, spotlight]);
 
   return (
     <FlashList

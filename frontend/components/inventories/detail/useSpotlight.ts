@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { v7 as newId } from 'uuid';
 import { ownLotSince, positionOfLot, type LotFilter } from '@/database/queries/lots';
 import type { Tx } from '@/database/tx';
@@ -17,21 +17,28 @@ export function useSpotlight(inventoryId: string, filter: LotFilter, openLotId?:
   const [spotlight, setSpotlight] = useState<Spotlight>();
   const leftAt = useRef<string>(undefined);
 
-  const turnTo = useEffectEvent((find: (tx: Tx) => Promise<string | undefined>) => {
-    void store
-      .read(async (tx) => positionOfLot(tx, inventoryId, filter, (await find(tx)) ?? ''))
-      .then((position) => position !== undefined && setSpotlight({ position }));
+  // Not useEffectEvent, which React 19.2 never refreshes in a memo component.
+  const latestFilter = useRef(filter);
+  useEffect(() => {
+    latestFilter.current = filter;
   });
+  const turnTo = useCallback(
+    (find: (tx: Tx) => Promise<string | undefined>) =>
+      void store
+        .read(async (tx) => positionOfLot(tx, inventoryId, latestFilter.current, (await find(tx)) ?? ''))
+        .then((position) => position !== undefined && setSpotlight({ position })),
+    [store, inventoryId],
+  );
 
   useEffect(() => {
     if (openLotId) turnTo(async () => openLotId);
-  }, [openLotId]);
+  }, [openLotId, turnTo]);
 
   useEffect(() => {
     const mark = leftAt.current;
     leftAt.current = onScreen ? undefined : newId();
     if (onScreen && mark) turnTo((tx) => ownLotSince(tx, inventoryId, mark));
-  }, [onScreen, inventoryId]);
+  }, [onScreen, inventoryId, turnTo]);
 
   return [spotlight, setSpotlight] as const;
 }
