@@ -35,7 +35,7 @@ const SLIPS = {
     /\b[dl]'[^aeiouàâéèêîôœh]/i,
     /\b(de|à) les? /,
     /^(Paire|Suite|Ensemble|Lot) de (lot|partie|paire) /,
-    /\ben (\S+) en /,
+    /\ben [^ ,]+ en /,
   ],
 };
 

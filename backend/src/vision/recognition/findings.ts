@@ -6,7 +6,7 @@ import type { Sight } from './sight';
 import type { ObjectType, Vocabulary } from './terms';
 
 /** The part of its family's probability that a finer type must hold. */
-const FINER_TYPE = 0.65;
+const FINER_TYPE = 0.72;
 /** Below this the category is in doubt, and the next one gets the first alternative. */
 const SURE_CATEGORY = 0.9;
 /** An alternative less likely than this would only be noise. */
@@ -59,11 +59,8 @@ function otherScenes({ type, details }: Finding, share: number, sight: Sight): C
   const scene = type.questions.find(({ slot }) => slot === 'scene');
   if (!scene) return [];
   const technique = details.filter(({ question }) => question !== scene && type.questions.includes(question));
-  const answered = details.some(({ question }) => question === scene);
-  return possibleAnswers(scene, sight)
-    .slice(answered ? 1 : 0)
-    .map((other) => ({
-      worth: share * other.share,
-      find: () => ({ type, details: [...other.details, ...technique] }),
-    }));
+  return possibleAnswers(scene, sight).map((other) => ({
+    worth: share * other.share,
+    find: () => ({ type, details: [other.detail, ...technique] }),
+  }));
 }

@@ -21,11 +21,12 @@ export function ask(questions: Question[], sight: Sight): Detail[] {
   });
 }
 
-/** Every broad answer with its probability, likeliest first. */
-export function possibleAnswers(question: Question, sight: Sight): { details: Detail[]; share: number }[] {
+/** The broad answers, and the finer ones under the likeliest, each with its probability. */
+export function possibleAnswers(question: Question, sight: Sight): { detail: Detail; share: number }[] {
   const odds = oddsOf(question, sight);
-  return ranked(question.answers, odds).flatMap(({ node, share }) => {
+  const broad = ranked(question.answers, odds);
+  return [...broad, ...ranked(broad[0]?.node.children ?? [], odds)].flatMap(({ node, share }) => {
     const { term } = narrow(node, odds, FINER_CONFIDENCE * share);
-    return term ? [{ details: [{ question, term }], share }] : [];
+    return term ? [{ detail: { question, term }, share }] : [];
   });
 }

@@ -1,5 +1,4 @@
 import fs from 'node:fs/promises';
-import { WIDTH } from '../model/checkpoint';
 import type { Probe } from './terms';
 import { keyOf, splitRecords, unpackRecord, VECTOR_FILE } from './vectorFile';
 
@@ -25,16 +24,15 @@ export function softmax<Key>(logits: Map<Key, number>): Map<Key, number> {
   return new Map([...logits].map(([key, logit]) => [key, Math.exp(logit - total)]));
 }
 
-/** Four sums at once, since a draft takes some 3,000 of these products. */
 function dot(left: Float32Array, right: Float32Array): number {
-  let [a, b, c, d] = [0, 0, 0, 0];
-  for (let at = 0; at < WIDTH; at += 4) {
-    a += left[at]! * right[at]!;
-    b += left[at + 1]! * right[at + 1]!;
-    c += left[at + 2]! * right[at + 2]!;
-    d += left[at + 3]! * right[at + 3]!;
+  // Separate sums let the processor overlap the additions; a draft takes 3,000 of these products.
+  let even = 0;
+  let odd = 0;
+  for (let at = 0; at < left.length; at += 4) {
+    even += left[at]! * right[at]! + left[at + 2]! * right[at + 2]!;
+    odd += left[at + 1]! * right[at + 1]! + left[at + 3]! * right[at + 3]!;
   }
-  return a + b + c + d;
+  return even + odd;
 }
 
 /** The unit vector between two. */

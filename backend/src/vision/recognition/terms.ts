@@ -4,7 +4,16 @@ import type { Category } from '@art-inventory/core';
 export type Probe = string;
 
 /** Where an answer goes in the sentence. */
-export const SLOTS = ['number', 'scene', 'form', 'colour', 'material', 'subject', 'pose', 'feature'] as const;
+export const SLOTS = [
+  'number',
+  'scene',
+  'form',
+  'colour',
+  'material',
+  'subject',
+  'aside',
+  'feature',
+] as const;
 export type Slot = (typeof SLOTS)[number];
 
 /** A node of a tree that the model chooses from. A parent stands in when its children are unsure. */

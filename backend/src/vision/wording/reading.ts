@@ -23,6 +23,7 @@ const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(
 function factsOf(details: Detail[]): Facts {
   const facts: Facts = { features: [] };
   for (const { question, term } of details) {
+    if (question.slot === 'aside') continue;
     if (question.slot !== 'feature') facts[question.slot] ??= term;
     else if (facts.features.length < MOST_FEATURES) facts.features.push(term);
   }
@@ -32,7 +33,7 @@ function factsOf(details: Detail[]): Facts {
 /** An object is one noun phrase. A picture is its scene, then its technique and frame. */
 export function writeReading({ type, details }: Finding, locale: Locale): Reading {
   const phrase = GRAMMARS[locale];
-  const { scene, pose, ...facts } = factsOf(details);
+  const { scene, ...facts } = factsOf(details);
   const headline = factsOf(details.filter(({ question }) => question.inTitle));
   const { category, term } = type;
   if (!scene) {
@@ -42,9 +43,12 @@ export function writeReading({ type, details }: Finding, locale: Locale): Readin
 
   const { subject, ...technique } = facts;
   const shown = capitalised(phrase(scene, { subject, features: [] }));
+  const asides = details
+    .filter(({ question }) => question.slot === 'aside')
+    .map((aside) => aside.term[locale]);
   return {
     title: type.implied ? shown : `${shown}, ${term[locale]}`,
-    description: `${shown}${pose ? `, ${pose[locale]}` : ''}. ${capitalised(phrase(term, technique))}.`,
+    description: `${[shown, ...asides].join(', ')}. ${capitalised(phrase(term, technique))}.`,
     category,
   };
 }
