@@ -71,9 +71,7 @@ async function walkThrough(locale: Locale) {
     await button(page, words.shutter).click();
     const viewfinder = await shot();
     await button(page, words.done).click();
-    await expect.poll(async () => (await lots())[0]?.aiState).toMatch(/done|failed/);
-    if ((await lots())[0]?.aiState === 'failed')
-      throw new Error('The draft failed: is the machine too busy to make it in time?');
+    await expect.poll(async () => (await lots())[0]?.aiState).toBe('done');
     await expect(box(page, words.title)).not.toHaveValue('');
     const draft = await shot();
     for (const [label, text] of Object.entries(words.figures)) await box(page, label).fill(text);

@@ -27,8 +27,12 @@ export function drawnVase({ width = 1280, height = 960, seed = 0 } = {}): Promis
   return sharp(Buffer.from(svg)).jpeg({ quality: 85 }).toBuffer();
 }
 
-/** What Chromium's fake camera plays: a 4:2:0 JPEG, twice. */
+/** What Chromium's fake camera plays: a 4:2:0 JPEG, twice. At an odd width it would play blank frames. */
 export async function cameraFilm(picture: Buffer): Promise<Buffer> {
-  const frame = await sharp(picture).rotate().jpeg({ quality: 90, chromaSubsampling: '4:2:0' }).toBuffer();
+  const { width, height } = (await sharp(picture).metadata()).autoOrient;
+  const even = sharp(picture)
+    .rotate()
+    .resize(width - (width % 2), height - (height % 2));
+  const frame = await even.jpeg({ quality: 90, chromaSubsampling: '4:2:0' }).toBuffer();
   return Buffer.concat([frame, frame]);
 }
