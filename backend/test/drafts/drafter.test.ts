@@ -94,14 +94,14 @@ test.each([
   expect((await drafter([photo, photo], 'en')).category).toBe(category);
 });
 
-test.each([MARK, BARROW])('a later view of %s does not change the object', async (view) => {
+test.each([MARK, BARROW])('later views of %s do not change the object', async (view) => {
   const cover = seeing('a violin', 'a chandelier');
   script = [cover];
   const alone = await drafter([photo], 'en');
   frames = [];
   script = [cover, seeing(view)];
 
-  expect((await drafter([photo, photo], 'en')).title).toBe(alone.title);
+  expect((await drafter([photo, photo, photo, photo], 'en')).title).toBe(alone.title);
   expect(frames.length).toBeGreaterThan(1);
 });
 

@@ -11,15 +11,7 @@ export interface View extends Identification {
 }
 
 /** The middle of these is part of them: a vase in a still life, the chair under a seated statue. */
-const SEEN_WHOLE = new Set<Category>([
-  'painting',
-  'drawing',
-  'print',
-  'photograph',
-  'sculpture',
-  'books',
-  'textiles',
-]);
+const SEEN_WHOLE = new Set<Category>(['painting', 'drawing', 'print', 'photograph', 'sculpture', 'books']);
 /** What is at the centre also shows in the whole frame, so only its likeliest families are tried again. */
 const SHORTLIST = 80;
 
