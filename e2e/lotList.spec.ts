@@ -85,6 +85,8 @@ test('a long list holds few rows, reaches its end, and keeps its place', async (
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(/vase/);
   await button(page, 'Save').click();
   await expect(button(page, /^Lot 601,/)).toBeInViewport();
+  const top = async (name) => (await button(page, name).boundingBox()).y;
+  await expect.poll(async () => (await top('Camera')) - (await top(/^Lot 601,/))).toBeGreaterThan(100);
   await button(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Inventories' })).toBeVisible();
 });

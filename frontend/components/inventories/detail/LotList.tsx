@@ -8,6 +8,8 @@ import type { Spotlight } from './useSpotlight';
 
 /** In points. Each row drawn out of sight delays those in view. */
 const ROW_AHEAD = 120;
+/** At the foot of the screen, under the floating button and bar. */
+const COVERED_ROWS = 2;
 const AT_ONCE = { minimumViewTime: 0 };
 
 export type OpenLot = (lotId: string, options?: { review: boolean }) => void;
@@ -55,10 +57,11 @@ export const LotList = memo(function LotList({
     if (isRead) shown.current = spotlight;
     const index = spotlight.position;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    // The last two rows in view lie under the floating button and bar.
-    if (index < startIndex || index > endIndex - 2)
-      void list.current.scrollToIndex({ index, viewPosition: 0.4 });
-  }, [reachable, isRead, spotlight]);
+    if (index >= startIndex && index <= endIndex - COVERED_ROWS) return;
+    // scrollToIndex stops short of the padding that lifts the last rows clear.
+    if (index >= length - COVERED_ROWS) list.current.scrollToEnd({ animated: false });
+    else void list.current.scrollToIndex({ index, viewPosition: 0.4 });
+  }, [reachable, isRead, spotlight, length]);
 
   return (
     <FlashList
