@@ -1,5 +1,6 @@
 import { drawnVase, expect, expectUsable, recordsOnServer, seedInventory, test } from './support';
-import { button, expectShelf, pickFiles, shoot } from './support/capture';
+import { button, expectShelf, pickFiles, shelfOf, shoot } from './support/capture';
+import { cornersOf, quarters } from './support/variants';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
@@ -120,6 +121,29 @@ test('a burst survives a restart, a shot can be removed, and leaving asks first'
   await button(page, 'Save and leave').click();
   await expect(button(page, /^Lot 1,/)).toBeVisible();
 });
+
+for (const hasVideoFrames of [true, false]) {
+  test(`a shot is what the camera sees, unmirrored, ${hasVideoFrames ? 'with' : 'without'} WebCodecs`, async ({
+    newDevice,
+    member,
+  }) => {
+    const picture = await quarters(1280, 960).jpeg().toBuffer();
+    const { page } = await newDevice({ camera: picture });
+    if (!hasVideoFrames) await page.addInitScript('delete window.VideoFrame');
+    await openCamera(page, member);
+    await shoot(page);
+    await expectShelf(page, 1);
+    const [full] = Object.values(await shelfOf(page, { contents: true }));
+    const [found, seen] = await Promise.all(
+      [Buffer.from(full, 'base64'), picture].map((jpeg) => cornersOf(jpeg)),
+    );
+    const errors = seen
+      .slice(0, 4)
+      .flat()
+      .map((value, channel) => Math.abs(value - found.flat()[channel]));
+    expect(Math.max(...errors)).toBeLessThan(30);
+  });
+}
 
 test.describe('in French', () => {
   test.use({ language: 'fr' });

@@ -19,7 +19,7 @@ import { createSweeper } from './sweeper';
 
 const RECOUNT_MS = 300;
 
-export interface IntakeProgress {
+interface IntakeProgress {
   /** Picked files that are not on the shelf yet. */
   toCopy: number;
   toReduce: number;

@@ -58,7 +58,7 @@ export function CameraFeed({ ref, torch, zoom, onState }: CameraFeedProps) {
       // A VideoFrame is a reference to the picture, where a bitmap is a conversion of it on this thread.
       const frame =
         'VideoFrame' in window ? new VideoFrame(video.current) : await createImageBitmap(video.current);
-      return express.call<Blob>({ task: 'encode', frame }, [frame]);
+      return express.call<Blob>({ task: 'store', frame }, [frame]);
     },
   }));
 

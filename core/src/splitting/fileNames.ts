@@ -13,7 +13,7 @@ const LOT_NUMBER = /^(?:(?:lot|no|n°|#)[\s_.-]*)?0*(\d{1,6})[\s_-]*(bis|ter|[a-
 const AUTOMATIC =
   /^(?:_?(?:img|image|dsc[fn]?|pxl|photo|pic|picture|scan|screenshot|whatsapp|signal|capture)(?![a-z])|p\d{7})|\d{4}[_.-]?\d\d[_.-]?\d\d/;
 
-export interface NamedView {
+interface NamedView {
   /** The same for every photo of one object. */
   subject: string;
   /** 0 for a name without one, which comes first. */

@@ -19,6 +19,26 @@ interface SplitTileProps extends ImportTile {
   onView: (photoId: string) => void;
 }
 
+/** Apart, since a cut renumbers every tile after it and this stays the same. */
+const ViewButton = memo(function ViewButton({
+  id,
+  name,
+  onView,
+}: Pick<SplitTileProps, 'id' | 'name' | 'onView'>) {
+  const { t } = useTranslation();
+  return (
+    <Tap
+      aria-label={t('gallery.view', { name })}
+      onPress={() => onView(id)}
+      className="absolute right-1 top-0 items-center justify-center"
+    >
+      <View className="rounded-full bg-scrim p-1.5">
+        <Glyph icon={Maximize} size={12} tone="page" strokeWidth={2} />
+      </View>
+    </Tap>
+  );
+});
+
 /** One photo on the band of its lot, which is rounded off where the lot starts and ends. */
 export const SplitTile = memo(function SplitTile({
   id,
@@ -65,15 +85,7 @@ export const SplitTile = memo(function SplitTile({
           )}
         </View>
       </Tap>
-      <Tap
-        aria-label={t('gallery.view', { name })}
-        onPress={() => onView(id)}
-        className="absolute right-1 top-0 items-center justify-center"
-      >
-        <View className="rounded-full bg-scrim p-1.5">
-          <Glyph icon={Maximize} size={12} tone="page" strokeWidth={2} />
-        </View>
-      </Tap>
+      <ViewButton id={id} name={name} onView={onView} />
     </View>
   );
 });

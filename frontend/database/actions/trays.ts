@@ -107,7 +107,7 @@ export async function closeImport(
   return lots;
 }
 
-export interface Regrouping {
+interface Regrouping {
   ids: string[];
   lotKey: string;
 }

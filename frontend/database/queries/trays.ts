@@ -74,7 +74,7 @@ export async function countLoosePhotos(tx: Tx): Promise<number> {
   return row?.count ?? 0;
 }
 
-export interface UnfinishedTray extends Tray {
+interface UnfinishedTray extends Tray {
   count: number;
 }
 

@@ -1,20 +1,19 @@
 import ExifReader from 'exifreader';
 import { fingerprintOf, sampleRange } from '../pictureMath';
 import type { PickedFile } from '../pictures.types';
-import { draw, reduceBitmap, toJpeg, type Recipe } from './canvas';
+import { reduceBitmap, type Recipe } from './canvas';
 import { answerWith } from './channel';
+import { decodeOriginal, storeFrame } from './shot';
 
 export type PictureRequest =
   | { task: 'reduce'; file: Blob; recipe: Recipe }
   | { task: 'describe'; files: File[] }
-  | { task: 'encode'; frame: ImageBitmap | VideoFrame };
+  | { task: 'store'; frame: ImageBitmap | VideoFrame };
 
 export type Description = Pick<PickedFile, 'exifTime' | 'fingerprint'>;
 
 const METADATA_BYTES = 96 * 1024;
 const FILES_AT_ONCE = 16;
-/** High, since the shot is compressed again when it is reduced. */
-const SHOT_QUALITY = 0.95;
 
 function exifTimeIn(head: ArrayBuffer): string | undefined {
   try {
@@ -40,15 +39,10 @@ async function describe(file: File): Promise<Description> {
 
 answerWith(async (request: PictureRequest) => {
   if (request.task === 'reduce') {
-    const bitmap = await createImageBitmap(request.file).catch(() => undefined);
+    const bitmap = await decodeOriginal(request.file).catch(() => undefined);
     return bitmap && reduceBitmap(bitmap, request.recipe);
   }
-  if (request.task === 'encode') {
-    const bitmap = await createImageBitmap(request.frame).finally(() => request.frame.close());
-    const canvas = draw(bitmap, bitmap);
-    bitmap.close();
-    return toJpeg(canvas, SHOT_QUALITY);
-  }
+  if (request.task === 'store') return storeFrame(request.frame);
   const described: Description[] = [];
   for (let start = 0; start < request.files.length; start += FILES_AT_ONCE) {
     const files = request.files.slice(start, start + FILES_AT_ONCE);
