@@ -7,11 +7,15 @@ import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { goBack } from '@/utils/goBack';
 
-const toInventory = (params: { id: string; lot?: string; review?: string }) => router.dismissTo({ pathname: '/inventories/[id]', params });
+const toInventory = (params: { id: string; lot?: string; review?: string }) =>
+  router.dismissTo({ pathname: '/inventories/[id]', params });
 
 export default function LotScreen() {
   const { id, review, from } = useLocalSearchParams<{ id: string; review?: string; from?: string }>();
-  const inventoryId = useLiveQuery(async (tx) => (await readRecord(tx, 'lot', id))?.inventoryId ?? null, [id]);
+  const inventoryId = useLiveQuery(
+    async (tx) => (await readRecord(tx, 'lot', id))?.inventoryId ?? null,
+    [id],
+  );
   const overCamera = from === 'camera';
   const onScreen = useIsOnScreen();
   const besideList = useIsDesk() && !overCamera && inventoryId !== null;
