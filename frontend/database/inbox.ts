@@ -1,4 +1,5 @@
 import { parentIdOf, type Change, type SyncedRecord, type SyncResponse } from '@art-inventory/core';
+import { rescueTrays } from './actions/rescue';
 import { withPending } from './edits';
 import { reindexLots } from './lotIndex';
 import type { Outgoing } from './outbox';
@@ -74,6 +75,7 @@ async function followUploads(tx: Tx, records: SyncedRecord[]): Promise<void> {
 
 async function storeRecords(tx: Tx, records: SyncedRecord[]): Promise<void> {
   if (records.length === 0) return;
+  await rescueTrays(tx, records);
   await forget(
     tx,
     records.filter(({ erased }) => erased),

@@ -13,6 +13,8 @@ import {
   unmergeLots,
 } from '@/database/actions/photos';
 import { continueNumberingFrom, nextLotNumber } from '@/database/numbers';
+import { putInTray } from '@/database/actions/trays';
+import { strandedLots } from '@/database/queries/inventories';
 import { readLot } from '@/database/queries/lots';
 import { Device, syncAll } from '../support/device';
 import { MemoryServer } from '../support/memoryServer';
@@ -115,6 +117,18 @@ test('lots added offline to an inventory deleted elsewhere are kept', async () =
   expect((await b.lot(known)).deletedAt).not.toBeNull();
   expect(await b.numbersIn(estate)).toEqual([2, 3]);
 });
+
+test.each(['burst', 'import'])(
+  'an open %s in an inventory deleted elsewhere becomes a lot that is kept',
+  async (kind) => {
+    const shots = [await b.shoot(), await b.shoot()].map((shot) => ({ ...shot, name: null, lotKey: 'one' }));
+    await b.write((tx) => putInTray(tx, { kind, ownerId: estate }, shots));
+    await a.write((tx) => deleteInventory(tx, estate));
+    await syncAll(a, b);
+    const [{ lotIds }] = await b.read((tx) => strandedLots(tx, { everyones: false }));
+    expect(await b.photosOf(lotIds[0])).toMatchObject(shots.map(({ id }) => ({ id })));
+  },
+);
 
 test('an invalid edit throws and leaves nothing behind', async () => {
   const [id] = await a.makeLots(estate, 1);
