@@ -9,6 +9,9 @@ export class Int8Transformer extends Transformer {
   private readonly rotated = new Map<Value, Value>();
 
   override linear(x: Value, key: string): Value {
+    // The first layer alone would cause two fifths of the rounding error.
+    if (key.includes('.layers.0.')) return super.linear(x, key);
+
     const { graph } = this;
     const stored = graph.weights.find(`${key}.weight`);
     const [outputs = 0, inputs = 0] = stored.shape;
