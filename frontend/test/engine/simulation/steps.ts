@@ -34,7 +34,7 @@ const STEPS = {
     async ({ device, diary, lot, n }) => {
       const field = n % 3 ? 'room' : 'maker';
       const value = `edit ${diary.edits.length}`;
-      diary.edits.push({ lotId: lot.id, field, value, over: lot[field] });
+      diary.edits.push({ lotId: lot.id, field, value, over: (await device.lot(lot.id))[field] });
       await device.edit(lot.id, { [field]: value });
     },
   ],
@@ -116,6 +116,16 @@ const STEPS = {
       ),
   ],
   deliverLateRequest: [1, ({ diary }) => diary.inTransit.shift()?.()],
+  // The clock is put right before the edit is sent, so the server cannot correct for it.
+  editOnSlowClock: [
+    2,
+    async (scene) => {
+      await scene.device.sync();
+      scene.device.clockError -= DAY;
+      await STEPS.edit[1](scene);
+      scene.device.clockError += DAY;
+    },
+  ],
   editDuringSync: [
     1,
     (scene) => {
