@@ -4,8 +4,11 @@ import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { MODEL_SIDE } from '../../src/vision/contract';
 import { openDrafter } from '../../src/vision/recognition/drafter';
+import { reachableQuestions, withDescendants } from '../../src/vision/recognition/terms';
 import { keyOf, splitRecords, unpackRecord, VECTOR_FILE } from '../../src/vision/recognition/vectorFile';
+import { readVocabulary } from '../../src/vision/recognition/vocabulary';
 
+const types = withDescendants(readVocabulary().families);
 const records = splitRecords(fs.readFileSync(VECTOR_FILE));
 
 /** What a model would give for a photo of all these at once. */
@@ -134,6 +137,19 @@ test('a small object on a plain table is not taken for a blank frame', async () 
   script = [seeing('a gold ring')];
   const ring = drawn('<circle cx="256" cy="192" r="16" fill="none" stroke="goldenrod" stroke-width="4"/>');
   expect((await drafter([await ring.jpeg().toBuffer()], 'en')).category).toBe('jewellery');
+});
+
+test.each([
+  ['red', 'Red toaster.'],
+  ['blue', 'Toaster.'],
+])('when the model says red and the middle is %s, the draft is "%s"', async (fill, description) => {
+  const hue = reachableQuestions(types.flatMap((type) => type.questions)).find(({ name }) => name === 'hue');
+  const [probe] = hue.answers.find(({ term }) => term.en === 'red').probes;
+  const red = unpackRecord(records.get(keyOf(probe)));
+  script = [seeing('a toaster').map((value, at) => value + 0.9 * red[at])];
+  const toaster = drawn(`<rect x="96" y="72" width="320" height="240" fill="${fill}"/>`);
+
+  expect((await drafter([await toaster.jpeg().toBuffer()], 'en')).description).toBe(description);
 });
 
 test('a dim photo reaches the model lit', async () => {

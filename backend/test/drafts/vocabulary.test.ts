@@ -8,13 +8,13 @@ import { readVocabulary } from '../../src/vision/recognition/vocabulary';
 
 const types = withDescendants(readVocabulary().families);
 
-function readOwn(objects) {
+function readOwn(objects, answer = 'x | y | odd ~') {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'vocabulary-'));
   onTestFinished(() => fs.rmSync(folder, { recursive: true }));
   const files = {
     'objects/own.txt': objects,
     'questions/own.txt': ['legs', 'top']
-      .map((name) => `@ ${name} | feature | a; b | 0.8\nx | y | odd ~`)
+      .map((name) => `@ ${name} | feature | a; b | 0.8\n${answer}`)
       .join('\n'),
     'views.txt': '',
     'look-alikes.txt': '',
@@ -57,6 +57,12 @@ test('a line inherits, adds to, replaces or clears the questions above it', () =
     [['a photo of an island.'], ['top']],
     [['a photo of trestles.'], []],
   ]);
+});
+
+test('an unknown shade is named', () => {
+  expect(() => readOwn('@ furniture | legs', 'x | y | odd ~ | =mauve')).toThrow(
+    'own.txt:2: "mauve" is not one of',
+  );
 });
 
 test.each([

@@ -136,9 +136,13 @@ test('every French answer that can agree does so with every type that takes it',
   }
 });
 
-test('a title keeps to the object, and names the technique of any picture but a painting', () => {
+test('a title keeps to the object, and names the technique of a picture', () => {
   const answers = ['portrait of a man', 'in profile', 'in a black frame'];
-  expect(read('painting', 'painting', answers, 'en').title).toBe('Portrait of a man');
+  expect(read('painting', 'painting', answers, 'en').title).toBe('Portrait of a man, painting');
   expect(read('print', 'print', answers, 'fr').title).toBe("Portrait d'homme, estampe");
+  expect(read('painting', 'painting', ['landscape', 'with trees'], 'en')).toMatchObject({
+    title: 'Landscape, painting',
+    description: 'Landscape with trees. Painting.',
+  });
   expect(read('furniture', 'table', ['oak', 'oval', 'on turned legs'], 'en').title).toBe('Oak table');
 });

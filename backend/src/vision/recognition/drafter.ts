@@ -3,6 +3,7 @@ import type { Drafter, ImageEncoder } from '../contract';
 import { writeReading, type Finding } from '../wording/reading';
 import { examine } from './examine';
 import { findingsFrom } from './findings';
+import { coverageOf } from './shades';
 import { halfway, openSights } from './sight';
 import { allProbes } from './terms';
 import { viewOf } from './view';
@@ -28,8 +29,8 @@ export async function openDrafter(encode: ImageEncoder): Promise<Drafter> {
     const view = await examine(photos, vocabulary, async (frame) => {
       signal?.throwIfAborted();
       const { whole, centre } = await encode(frame);
-      return viewOf(vocabulary, sightOf(whole), sightOf(halfway(whole, centre)));
+      return viewOf(vocabulary, sightOf(whole), sightOf(halfway(whole, centre)), coverageOf(frame));
     });
-    return draftFrom(findingsFrom(vocabulary, view.odds, view.sight), locale);
+    return draftFrom(findingsFrom(vocabulary, view), locale);
   };
 }

@@ -1,9 +1,9 @@
 import type { Finding } from '../wording/reading';
 import { categoryShares, leadingFamily } from './identify';
-import { narrow, ranked, type Odds } from './odds';
+import { narrow, ranked } from './odds';
 import { ask, possibleAnswers } from './questions';
-import type { Sight } from './sight';
 import type { ObjectType, Vocabulary } from './terms';
+import type { View } from './view';
 
 /** The part of its family's probability that a finer type must hold. */
 const FINER_TYPE = 0.72;
@@ -21,12 +21,9 @@ interface Candidate {
 }
 
 /** What the photo shows, then what else it may be, most useful first. Each is worked out on demand. */
-export function* findingsFrom(
-  vocabulary: Vocabulary,
-  odds: Odds<ObjectType>,
-  sight: Sight,
-): Generator<Finding> {
-  const describe = (type: ObjectType): Finding => ({ type, details: ask(type.questions, sight) });
+export function* findingsFrom(vocabulary: Vocabulary, view: View): Generator<Finding> {
+  const { odds } = view;
+  const describe = (type: ObjectType): Finding => ({ type, details: ask(type.questions, view) });
   const settle = ({ node, share }: { node: ObjectType; share: number }) =>
     narrow(node, odds, FINER_TYPE * share);
 
@@ -47,7 +44,7 @@ export function* findingsFrom(
       worth: share * SAME_FAMILY_WORTH,
       find: () => describe(node),
     })),
-    ...otherScenes(best, leader.share, sight),
+    ...otherScenes(best, leader.share, view),
   ];
   for (const { worth, find } of candidates.sort((a, b) => b.worth - a.worth)) {
     if (worth >= LEAST_ALTERNATIVE) yield find();
@@ -55,11 +52,11 @@ export function* findingsFrom(
 }
 
 /** A picture is named after its scene, so another scene is another title. */
-function otherScenes({ type, details }: Finding, share: number, sight: Sight): Candidate[] {
+function otherScenes({ type, details }: Finding, share: number, view: View): Candidate[] {
   const scene = type.questions.find(({ slot }) => slot === 'scene');
   if (!scene) return [];
   const technique = details.filter(({ question }) => question !== scene && type.questions.includes(question));
-  return possibleAnswers(scene, sight).map((other) => ({
+  return possibleAnswers(scene, view).map((other) => ({
     worth: share * other.share,
     find: () => ({ type, details: [other.detail, ...technique] }),
   }));

@@ -1,4 +1,5 @@
 import type { Category } from '@art-inventory/core';
+import type { Shade } from './shades';
 
 /** Phrases whose vectors are averaged into one, a phrase to a line. */
 export type Probe = string;
@@ -34,6 +35,8 @@ export interface Term {
 export interface Answer extends Choice<Answer> {
   /** Missing for "none of these". */
   term?: Term;
+  /** For a colour: the photo's pixels must show one of these. */
+  shades: Shade[];
   followUps: Question[];
 }
 
@@ -53,8 +56,6 @@ export interface ObjectType extends Choice<ObjectType> {
   category: Category;
   questions: Question[];
   frequency: 'common' | 'usual' | 'rare';
-  /** A title that has a scene leaves this name out, as the trade does for paintings. */
-  implied: boolean;
 }
 
 /** Categories that are taken for one another, each with phrases that differ only where they do. */

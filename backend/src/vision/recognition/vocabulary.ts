@@ -3,13 +3,15 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { CATEGORIES, type Category } from '@art-inventory/core';
 import { parseOutline, type Block, type Line } from './outline';
+import { SHADE_NAMES } from './shades';
 import { SLOTS, type Answer, type LookAlikes, type ObjectType, type Probe } from './terms';
 import type { Question, Term, Vocabulary } from './terms';
 
 export const PROMPTS_FOLDER = fileURLToPath(new URL('../../prompts', import.meta.url));
 
 const NONE = '-';
-const FLAGS = ['common', 'rare', 'implied'];
+const SHADE_MARK = '=';
+const FLAGS = ['common', 'rare'];
 const NOUN_SLOTS = ['scene', 'material'];
 
 type QuestionNamed = (name: string, place: string) => Question;
@@ -63,10 +65,15 @@ function indexQuestions(blocks: Block[]): QuestionNamed {
       throw new Error(`${block.place}: end with a confidence, such as 0.8.`);
     const answerOf = (line: Line, inherited: Question[]): Answer => {
       const [en = NONE, fr = ''] = line.cells;
-      const followUps = questionsOf(wordsIn(line.cells[3]), inherited, named, line.place);
+      const words = wordsIn(line.cells[3]);
+      const names = words.filter((word) => !word.startsWith(SHADE_MARK));
+      const followUps = questionsOf(names, inherited, named, line.place);
       return {
         term: en === NONE ? undefined : NOUN_SLOTS.includes(slot) ? nounOf(line) : { en, fr, plural: false },
         probes: carriedProbes(line, listIn(block.heading[2])),
+        shades: words
+          .filter((word) => word.startsWith(SHADE_MARK))
+          .map((word) => oneOf(SHADE_NAMES, word.slice(1), line.place)),
         followUps,
         children: line.children.map((child) => answerOf(child, followUps)),
       };
@@ -90,7 +97,6 @@ function typeOf(line: Line, category: Category, inherited: Question[], named: Qu
     questions,
     probes: listIn(line.cells[2]).map((phrase) => caption(phrase.replace('~', term.en))),
     frequency: options.includes('common') ? 'common' : options.includes('rare') ? 'rare' : 'usual',
-    implied: options.includes('implied'),
     children: line.children.map((child) => typeOf(child, category, questions, named)),
   };
 }

@@ -42,13 +42,13 @@ export function writeReading({ type, details }: Finding, locale: Locale): Readin
   }
 
   const { subject, ...technique } = facts;
-  const shown = capitalised(phrase(scene, { subject, features: [] }));
+  const shown = (subject?: Term) => capitalised(phrase(scene, { subject, features: [] }));
   const asides = details
     .filter(({ question }) => question.slot === 'aside')
     .map((aside) => aside.term[locale]);
   return {
-    title: type.implied ? shown : `${shown}, ${term[locale]}`,
-    description: `${[shown, ...asides].join(', ')}. ${capitalised(phrase(term, technique))}.`,
+    title: `${shown(headline.subject)}, ${term[locale]}`,
+    description: `${[shown(subject), ...asides].join(', ')}. ${capitalised(phrase(term, technique))}.`,
     category,
   };
 }
