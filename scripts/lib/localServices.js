@@ -81,7 +81,9 @@ export async function startPostgres() {
       async probe() {
         const client = new pg.Client(`postgres://postgres@127.0.0.1:${port}/postgres`);
         await client.connect();
-        await client.query('create role art_inventory login createdb createrole').finally(() => client.end());
+        await client
+          .query('create role art_inventory login createdb createrole in role pg_signal_backend')
+          .finally(() => client.end());
       },
     },
   );
