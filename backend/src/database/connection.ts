@@ -20,6 +20,8 @@ export interface Connection {
   unscoped: Queries;
   /** Plain SQL, for pg-boss. Without values, the text may hold several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** Runs set-up work that no other server or worker may do at the same time. */
+  alone<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Drops the old versions of erased rows from the disk, as far as this database allows. */
   scrub(): Promise<void>;
   /** Held on the data folder while the embedded database is open. */

@@ -7,13 +7,14 @@ import { MEMBER_ROLE, MIGRATIONS, type Connection, type Queries } from './connec
 // As on the embedded database. No counter comes near 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+async function alone<Result>(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query("select pg_advisory_lock(hashtext('art-inventory migrations'))");
-    await migrate(drizzle(client), MIGRATIONS);
-    // Someone else may have made the role. Without it, every request would fail.
-    await client.query(`set role ${MEMBER_ROLE}`);
+    await client.query("select pg_advisory_lock(hashtext('art-inventory set-up'))");
+    return await work(client);
   } finally {
     // Ending the session frees the lock.
     client.release(true);
@@ -32,7 +33,11 @@ export async function openPostgres(url: string, log: Log): Promise<Connection> {
   pool.on('connect', (client) => client.on('error', (error) => log.fault('Database connection', error)));
   pool.on('error', () => undefined);
   try {
-    await migrateAlone(pool);
+    await alone(pool, async (client) => {
+      await migrate(drizzle(client), MIGRATIONS);
+      // Someone else may have made the role. Without it, every request would fail.
+      await client.query(`set role ${MEMBER_ROLE}`);
+    });
   } catch (error) {
     await pool.end();
     throw new Error(`Cannot use the database at DATABASE_URL: ${describeFault(error)}`, { cause: error });
@@ -40,6 +45,7 @@ export async function openPostgres(url: string, log: Log): Promise<Connection> {
   return {
     unscoped: drizzle(pool) as unknown as Queries,
     executeSql: (text, values) => pool.query(text, values),
+    alone: (work) => alone(pool, work),
     // `vacuum full` would stop every other server for its duration.
     scrub: async () => void (await pool.query('vacuum analyze')),
     close: () => pool.end(),

@@ -19,12 +19,11 @@ const FIRST_WRITER_AFTER_MS = 5000;
 
 const noSuchExport = () => new Refusal('not_found', 'There is no such export, or it has expired.');
 
-export async function createExportService(foundation: Foundation) {
+export function createExportService(foundation: Foundation) {
   const { database, files, jobs, log } = foundation;
   const writers = new WriterPool();
   const runs = createExportRuns(foundation, writers);
   const workerIds: string[] = [];
-  await jobs.createQueue(QUEUE);
 
   async function enqueue({ orgId, id }: model.ExportKey): Promise<void> {
     await jobs.send(QUEUE, { orgId, id }, { retryLimit: 0, expireInHours: 12 });

@@ -26,7 +26,7 @@ export async function createServices(foundation: Foundation) {
     photos,
     purge,
     privacy: createPrivacyService(foundation, purge),
-    exports: await createExportService(foundation),
+    exports: createExportService(foundation),
     health: createHealthService(foundation),
     drafts: createDraftService(foundation),
     limits: createLimitService(foundation),

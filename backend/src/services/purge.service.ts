@@ -117,7 +117,6 @@ export function createPurgeService(foundation: Foundation, records: RecordServic
     /** Not a cron entry, which a server that is switched off at night would always miss. */
     async startWorking(): Promise<void> {
       for (const [task, singletonHours] of Object.entries(EVERY_HOURS) as [Task, number][]) {
-        await jobs.createQueue(task);
         await jobs.work(task, { pollingIntervalSeconds: 10 }, () => run(task));
         const ask = () =>
           jobs.send(task, {}, { singletonHours, startAfter: 60, expireInHours: 6, retryLimit: 0 });
