@@ -5,9 +5,7 @@ import { reindexLots } from './lotIndex';
 import type { Outgoing } from './outbox';
 import { groupBy } from './records';
 import { writeSetting } from './settings';
-import { EACH, insertRows, type Tx } from './tx';
-
-const idsOf = (items: { id: string }[]) => JSON.stringify(items.map(({ id }) => id));
+import { EACH, eachIdOf, insertRows, type Tx } from './tx';
 
 /** Queues everything that the server once had, parents first, and starts the pull afresh. */
 async function offerEverything(tx: Tx): Promise<void> {
@@ -43,7 +41,7 @@ async function acknowledge(tx: Tx, { request, changes }: Outgoing, { refused }: 
   if (sent.length === 0) return;
   for (const { id, reason } of refused)
     await tx.run('UPDATE changes SET refusal = ? WHERE id = ?', reason, id);
-  await tx.run(`DELETE FROM changes WHERE id IN ${EACH} AND refusal IS NULL`, idsOf(sent));
+  await tx.run(`DELETE FROM changes WHERE id IN ${EACH} AND refusal IS NULL`, eachIdOf(sent));
   const refusedIds = new Set(refused.map(({ id }) => id));
   await trimOvertaken(
     tx,
@@ -53,10 +51,10 @@ async function acknowledge(tx: Tx, { request, changes }: Outgoing, { refused }: 
 
 async function forget(tx: Tx, erased: SyncedRecord[]): Promise<void> {
   if (erased.length === 0) return;
-  await tx.run(`DELETE FROM changes WHERE record_id IN ${EACH}`, idsOf(erased));
-  await tx.run(`DELETE FROM draft_jobs WHERE lot_id IN ${EACH}`, idsOf(erased));
-  await tx.run(`DELETE FROM photo_files WHERE photo_id IN ${EACH}`, idsOf(erased));
-  await tx.run(`DELETE FROM settings WHERE substr(key, instr(key, ':') + 1) IN ${EACH}`, idsOf(erased));
+  await tx.run(`DELETE FROM changes WHERE record_id IN ${EACH}`, eachIdOf(erased));
+  await tx.run(`DELETE FROM draft_jobs WHERE lot_id IN ${EACH}`, eachIdOf(erased));
+  await tx.run(`DELETE FROM photo_files WHERE photo_id IN ${EACH}`, eachIdOf(erased));
+  await tx.run(`DELETE FROM settings WHERE substr(key, instr(key, ':') + 1) IN ${EACH}`, eachIdOf(erased));
 }
 
 /** The server's word on its files stands: after a restore, it may have lost some. */
@@ -65,11 +63,11 @@ async function followUploads(tx: Tx, records: SyncedRecord[]): Promise<void> {
   if (photos.length === 0) return;
   await tx.run(
     `UPDATE photo_files SET upload_state = 'done', failure = NULL WHERE photo_id IN ${EACH}`,
-    idsOf(photos.filter(({ storagePath }) => storagePath !== null)),
+    eachIdOf(photos.filter(({ storagePath }) => storagePath !== null)),
   );
   await tx.run(
     `UPDATE photo_files SET upload_state = 'queued' WHERE photo_id IN ${EACH} AND +upload_state = 'done'`,
-    idsOf(photos.filter(({ storagePath }) => storagePath === null)),
+    eachIdOf(photos.filter(({ storagePath }) => storagePath === null)),
   );
 }
 
@@ -82,7 +80,7 @@ async function storeRecords(tx: Tx, records: SyncedRecord[]): Promise<void> {
   );
   const rows = await tx.all<{ body: string }>(
     `SELECT body FROM changes WHERE record_id IN ${EACH} AND NOT is_offer ORDER BY seq`,
-    idsOf(records),
+    eachIdOf(records),
   );
   const pending = groupBy(
     rows.map(({ body }) => JSON.parse(body) as Change),
@@ -90,7 +88,7 @@ async function storeRecords(tx: Tx, records: SyncedRecord[]): Promise<void> {
   );
   const left = await tx.all<{ lotId: string }>(
     `SELECT parent_id AS lotId FROM records WHERE id IN ${EACH} AND kind = 'photo'`,
-    idsOf(records),
+    eachIdOf(records),
   );
 
   const shown = records.map((server) => ({

@@ -9,7 +9,7 @@ import {
   type SyncedRecord,
 } from '@art-inventory/core';
 import { BODY, groupBy, readRecords } from './records';
-import { EACH, insertRows, type SqlValue, type Tx } from './tx';
+import { EACH, eachIdOf, insertRows, type SqlValue, type Tx } from './tx';
 
 type PhotoPlace = Pick<Photo, 'id' | 'lotId' | 'createdAt' | 'deletedAt'>;
 
@@ -49,7 +49,7 @@ export async function reindexLots(tx: Tx, written: SyncedRecord[], leftLotIds: s
   if (others.size > 0) lots.push(...(await readRecords(tx, 'lot', [...others])));
   if (lots.length === 0) return;
 
-  const ids = JSON.stringify(lots.map(({ id }) => id));
+  const ids = eachIdOf(lots);
   const photos = await tx.all<PhotoPlace>(
     `SELECT id, parent_id AS lotId, ${BODY} ->> 'createdAt' AS createdAt, ${BODY} ->> 'deletedAt' AS deletedAt
      FROM records WHERE parent_id IN ${EACH}`,

@@ -19,6 +19,9 @@ export interface Tx {
 /** `id IN ${EACH}` takes any number of values as one `JSON.stringify`-ed parameter. */
 export const EACH = '(SELECT value FROM json_each(?))';
 
+/** The parameter of `EACH` for these items' ids. */
+export const eachIdOf = (items: { id: string }[]) => JSON.stringify(items.map(({ id }) => id));
+
 /** Inserts many rows in one statement, since each statement is a round trip to another thread. */
 export async function insertRows(tx: Tx, into: string, rows: SqlValue[][], onConflict = ''): Promise<void> {
   if (!rows[0]) return;

@@ -1,6 +1,6 @@
 import { LIMITS, type SyncedRecord } from '@art-inventory/core';
 import { photosIn, splitIntoLots, type Tray } from '../queries/trays';
-import { EACH, type Tx } from '../tx';
+import { EACH, eachIdOf, type Tx } from '../tx';
 import { TooManyPhotos } from './photoFiles';
 import { closeBurst, closeImport, emptyIntoLot } from './trays';
 
@@ -26,7 +26,7 @@ export async function rescueTrays(tx: Tx, arriving: SyncedRecord[]): Promise<voi
     `SELECT DISTINCT tray AS kind, owner_id AS ownerId, records.kind AS ownerKind
      FROM incoming_photos JOIN records ON records.id = owner_id
      WHERE tray IN ('burst', 'import') AND owner_id IN ${EACH}`,
-    JSON.stringify(deleted.map(({ id }) => id)),
+    eachIdOf(deleted),
   );
   for (const { ownerKind, ...tray } of trays) {
     if (ownerKind === 'inventory') await closeInventoryTray(tx, tray);

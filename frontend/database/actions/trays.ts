@@ -4,15 +4,13 @@ import { nextLotNumber } from '../numbers';
 import { readRecord } from '../records';
 import { lotsHolding, photosIn, roomIn, splitIntoLots, type Tray, type TrayPhoto } from '../queries/trays';
 import { readSetting, writeSetting } from '../settings';
-import { EACH, insertRows, type Tx } from '../tx';
+import { EACH, eachIdOf, insertRows, type Tx } from '../tx';
 import { createLots } from './lots';
 import { TooManyPhotos } from './photoFiles';
 import { addPhotos } from './photos';
 
 export type ImportMode = 'split' | 'single' | 'each';
 type MadeLot = Pick<Lot, 'id' | 'lotNumber'>;
-
-const idsOf = (photos: { id: string }[]) => JSON.stringify(photos.map(({ id }) => id));
 
 /** Throws `TooManyPhotos`. */
 export async function putInTray(
@@ -46,8 +44,8 @@ export async function putInTray(
 
 /** Those that are still to be reduced keep their row, with no tray. */
 async function takeOut(tx: Tx, photos: TrayPhoto[]): Promise<void> {
-  await tx.run(`DELETE FROM incoming_photos WHERE id IN ${EACH} AND width IS NOT NULL`, idsOf(photos));
-  await tx.run(`UPDATE incoming_photos SET tray = NULL WHERE id IN ${EACH}`, idsOf(photos));
+  await tx.run(`DELETE FROM incoming_photos WHERE id IN ${EACH} AND width IS NOT NULL`, eachIdOf(photos));
+  await tx.run(`UPDATE incoming_photos SET tray = NULL WHERE id IN ${EACH}`, eachIdOf(photos));
 }
 
 const roomOf = async (tx: Tx, inventoryId: string) =>
@@ -102,7 +100,7 @@ export async function closeImport(
     lotsOfImport(waiting, mode).map((photos) => ({ photos, fields })),
   );
   if (lots.length === 1)
-    await tx.run(`UPDATE incoming_photos SET urgent = 1 WHERE id IN ${EACH}`, idsOf(waiting));
+    await tx.run(`UPDATE incoming_photos SET urgent = 1 WHERE id IN ${EACH}`, eachIdOf(waiting));
   await takeOut(tx, waiting);
   return lots;
 }
